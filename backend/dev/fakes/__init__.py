@@ -1,0 +1,1 @@
+"""Fake providers for development and tests."""

@@ -1,0 +1,12 @@
+import click
+from flask.cli import with_appcontext
+
+from haulpost.tasks import run_worker
+
+
+@click.command("worker")
+@click.option("--concurrency", default=4, show_default=True, help="Tasks that run at once.")
+@with_appcontext
+def command(concurrency: int) -> None:
+    """Run background tasks until interrupted."""
+    run_worker(concurrency=concurrency)

@@ -1,0 +1,22 @@
+"""Behavior that applies to every request."""
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from haulpost.middleware.authentication import authenticate_request
+from haulpost.middleware.error_handling import register_error_handlers
+from haulpost.middleware.rate_limits import register_rate_limits
+from haulpost.middleware.request_logging import register_request_logging
+from haulpost.middleware.transactions import finish_transaction
+from haulpost.settings import Settings
+
+
+def register_middleware(app: APIFlask, settings: Settings) -> None:
+    """before_request hooks run in this order, and after_request hooks in reverse."""
+    register_request_logging(app)
+    app.before_request(authenticate_request)
+    register_rate_limits(app, settings)
+    app.after_request(finish_transaction)
+    register_error_handlers(app)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

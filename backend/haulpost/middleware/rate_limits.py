@@ -1,0 +1,33 @@
+"""Request rate limits, shared between workers through Redis."""
+
+from apiflask import APIFlask
+from flask import g, request
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+from haulpost.settings import Settings
+
+
+def get_client_key() -> str:
+    """The account when the request is authenticated, otherwise the remote address."""
+    user = g.get("current_user")
+    return f"user:{user.id}" if user else f"address:{get_remote_address()}"
+
+
+def get_email_key() -> str:
+    """The account that an anonymous request names, whichever address it comes from."""
+    body = request.get_json(force=True, silent=True)
+    email = body.get("email") if isinstance(body, dict) else None
+    return f"email:{str(email).strip().lower()[:254]}"
+
+
+limiter = Limiter(get_client_key, default_limits=["600 per minute"])
+
+
+def register_rate_limits(app: APIFlask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_ENABLED=settings.rate_limits_enabled,
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+    )
+    limiter.init_app(app)

@@ -1,0 +1,1 @@
+"""Tables and constraints, one module per domain."""

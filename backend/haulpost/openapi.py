@@ -1,0 +1,60 @@
+"""Settings and post-processing of the generated OpenAPI document."""
+
+import json
+import re
+from typing import Any
+
+from apiflask import APIFlask
+
+from haulpost.middleware.authentication import is_public_view
+from haulpost.schemas.common import ErrorResponse
+
+ERROR_RESPONSE = {
+    "description": "Error",
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+
+
+def configure_openapi(app: APIFlask) -> None:
+    app.config.update(
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        AUTO_OPERATION_ID=True,
+        AUTO_404_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+        SECURITY_SCHEMES={"bearerAuth": {"type": "http", "scheme": "bearer"}},
+    )
+
+    @app.spec_processor
+    def complete_document(document: Any) -> dict[str, Any]:
+        _add_error_schema(document)
+        _describe_operations(app, document)
+        return _flatten_schema_names(document)
+
+
+def _add_error_schema(document: dict[str, Any]) -> None:
+    schema = ErrorResponse.model_json_schema(ref_template="#/components/schemas/{model}")
+    document["components"]["schemas"].update(schema.pop("$defs"), ErrorResponse=schema)
+
+
+def _describe_operations(app: APIFlask, document: dict[str, Any]) -> None:
+    """Add the error response to every operation, and the token to each non-public one."""
+    for rule in app.url_map.iter_rules():
+        path = re.sub(r"<(?:[^:>]+:)?([^>]+)>", r"{\1}", rule.rule)
+        view = app.view_functions[rule.endpoint]
+        for method, operation in document["paths"].get(path, {}).items():
+            if method.upper() in (rule.methods or ()):
+                operation["operationId"] = view.__name__
+                operation["responses"]["default"] = ERROR_RESPONSE
+                operation["security"] = [] if is_public_view(view) else [{"bearerAuth": []}]
+
+
+def _flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:
+    """Rename APIFlask's per-parent copies ("Parent.Child") to one shared "Child" schema."""
+    text = re.sub(r"#/components/schemas/\w+\.", "#/components/schemas/", json.dumps(document))
+    flattened: dict[str, Any] = json.loads(text)
+    flattened["components"]["schemas"] = {
+        name.rpartition(".")[2]: schema
+        for name, schema in flattened["components"]["schemas"].items()
+    }
+    return flattened

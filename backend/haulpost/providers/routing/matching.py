@@ -1,0 +1,120 @@
+"""Finds the restricted ways that a route drives along, and the restricted nodes that it passes.
+
+Both are found by the vertices that they share with the route, because matching by distance alone
+confuses a street with the tunnel beneath it. A leg starts and ends between two vertices, so its
+two ends are looked up by geometry.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+import numpy as np
+import shapely
+from sqlalchemy import text
+
+from haulpost.extensions import db
+from haulpost.schemas.roads import RoadLimits
+from haulpost.utils.geography import Position
+from haulpost.utils.vertices import Coordinates, compute_vertex_keys
+
+# About 30 cm, which covers the engine's rounding of coordinates.
+TOLERANCE_DEGREES = 3e-6
+
+CANDIDATE_RESTRICTIONS = text("""
+    SELECT id, road_name, limits, ST_AsBinary(shape) AS shape, vertex_keys
+    FROM (
+        SELECT id, array_remove(array_agg(vertex_key), NULL) AS vertex_keys
+        FROM (
+            SELECT restriction_id AS id, vertex_key FROM road_restriction_vertices
+            WHERE vertex_key = ANY(CAST(:vertex_keys AS bigint[]))
+            UNION ALL
+            SELECT id, NULL FROM road_restrictions
+            WHERE ST_DWithin(shape, ST_Point(:start_lng, :start_lat, 4326), :tolerance)
+               OR ST_DWithin(shape, ST_Point(:end_lng, :end_lat, 4326), :tolerance)
+        ) AS matches
+        GROUP BY id
+    ) AS candidates
+    JOIN road_restrictions USING (id)
+""")
+
+
+@dataclass(frozen=True)
+class RestrictedSegment:
+    """The segment from vertex `index` to vertex `index + 1` of a leg, under a restriction."""
+
+    index: int
+    position: Position
+    restriction_id: int
+    road_name: str | None
+    limits: RoadLimits
+
+
+def find_restricted_segments(leg: Coordinates) -> list[RestrictedSegment]:
+    """Return the segments in driving order."""
+    vertex_keys = compute_vertex_keys(leg)
+    restrictions = _load_candidate_restrictions(leg, vertex_keys.tolist())
+    if not restrictions or len(leg) < 2:
+        return []
+    shapes = shapely.from_wkb([restriction.shape for restriction in restrictions])
+    is_shared = np.isin(vertex_keys, [key for row in restrictions for key in row.vertex_keys])
+    indexes, shape_numbers = _find_touching_pairs(leg, is_shared, shapes)
+
+    starts, ends, paired_shapes = leg[indexes], leg[indexes + 1], shapes[shape_numbers]
+    midpoints = (starts + ends) / 2
+    has_start, has_midpoint, has_end = (
+        shapely.dwithin(paired_shapes, shapely.points(points), TOLERANCE_DEGREES)
+        for points in (starts, midpoints, ends)
+    )
+    is_node = shapely.get_dimensions(paired_shapes) == 0
+    is_match = np.where(is_node, has_start | has_end, has_start & has_midpoint & has_end)
+    node_positions = np.where(has_start[:, np.newaxis], starts, ends)
+    positions = np.where(is_node[:, np.newaxis], node_positions, midpoints)
+
+    limits = [RoadLimits.model_validate(restriction.limits) for restriction in restrictions]
+    return [
+        RestrictedSegment(
+            index=index,
+            position=Position(lat, lng),
+            restriction_id=restrictions[number].id,
+            road_name=restrictions[number].road_name,
+            limits=limits[number],
+        )
+        for index, number, (lng, lat) in zip(
+            indexes[is_match].tolist(),
+            shape_numbers[is_match].tolist(),
+            positions[is_match].tolist(),
+            strict=True,
+        )
+    ]
+
+
+def _load_candidate_restrictions(leg: Coordinates, vertex_keys: list[int]) -> Sequence[Any]:
+    (start_lng, start_lat), (end_lng, end_lat) = leg[[0, -1]].tolist()
+    parameters = {
+        # An array literal is much faster to send than a list of thousands of values.
+        "vertex_keys": "{" + ",".join(map(str, vertex_keys)) + "}",
+        "start_lng": start_lng,
+        "start_lat": start_lat,
+        "end_lng": end_lng,
+        "end_lat": end_lat,
+        "tolerance": TOLERANCE_DEGREES,
+    }
+    return db.session.execute(CANDIDATE_RESTRICTIONS, parameters).all()
+
+
+def _find_touching_pairs(leg: Coordinates, is_shared: Any, shapes: Any) -> tuple[Any, Any]:
+    """Return (segment indexes, shape numbers) of each segment and shape that touch.
+
+    Only segments with a shared vertex, and the first and last, can be on a restriction. One about
+    as short as the tolerance would lie on any way that merely meets it, so it is skipped.
+    """
+    is_candidate = is_shared[:-1] | is_shared[1:]
+    is_candidate[[0, -1]] = True
+    is_measurable = np.linalg.norm(np.diff(leg, axis=0), axis=1) > 2 * TOLERANCE_DEGREES
+    indexes = np.flatnonzero(is_candidate & is_measurable)
+    segments = shapely.linestrings(np.stack([leg[indexes], leg[indexes + 1]], axis=1))
+    segment_numbers, shape_numbers = shapely.STRtree(shapes).query(
+        segments, predicate="dwithin", distance=TOLERANCE_DEGREES
+    )
+    return indexes[segment_numbers], shape_numbers

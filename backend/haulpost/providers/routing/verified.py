@@ -1,0 +1,135 @@
+"""The production RoutingProvider: route with Valhalla, verify the result, then explain it."""
+
+from collections.abc import Sequence
+from concurrent.futures import Future, ThreadPoolExecutor
+from typing import Any
+
+import numpy as np
+import polyline
+import structlog
+from sqlalchemy import select
+
+from haulpost.errors import UnavailableError
+from haulpost.extensions import db
+from haulpost.models.roads import RoadNetwork
+from haulpost.providers.routing import NoRoute, PlannedRoute, RoutingResult, UnreachableStop
+from haulpost.providers.routing.compliance import ComplianceReport, ExceededLimit, check_compliance
+from haulpost.providers.routing.notes import describe_restrictions
+from haulpost.providers.routing.valhalla import (
+    BASELINE_COSTING,
+    POLYLINE_PRECISION,
+    EngineLeg,
+    ValhallaClient,
+    build_route_request,
+    build_truck_costing,
+)
+from haulpost.schemas.trucks import TruckDimensions
+from haulpost.utils.geography import Position
+
+logger = structlog.get_logger()
+
+MAX_ATTEMPT_COUNT = 6
+# Valhalla accepts 50 excluded locations in all.
+MAX_EXCLUSIONS_PER_ATTEMPT = 10
+
+
+class VerifiedRoutingProvider:
+    def __init__(self, client: ValhallaClient) -> None:
+        self._client = client
+
+    def route(self, profile: TruckDimensions, stops: Sequence[Position]) -> RoutingResult:
+        network = _get_road_network()
+        request = build_route_request(build_truck_costing(profile), stops, network.search_cutoff_m)
+        baseline_request = build_route_request(BASELINE_COSTING, stops, network.search_cutoff_m)
+        with ThreadPoolExecutor(max_workers=1) as executor:
+            baseline = executor.submit(self._client.request_route, baseline_request)
+            legs, report = self._find_compliant_legs(request, profile)
+            baseline_violations = _find_baseline_violations(baseline, profile)
+        if legs is None:
+            return self._explain_failure(request, network, baseline_violations or report.violations)
+        return PlannedRoute(
+            geometry=_join_shapes(legs),
+            distance_mi=sum(leg.distance_mi for leg in legs),
+            duration_min=sum(leg.duration_min for leg in legs),
+            stop_positions=_list_stop_positions(legs),
+            avoided_restrictions=describe_restrictions(baseline_violations),
+            local_access_restrictions=describe_restrictions(report.local_access_uses),
+            is_sample=network.is_sample,
+        )
+
+    def is_available(self) -> bool:
+        try:
+            self._require_tiles(_get_road_network())
+        except UnavailableError:
+            return False
+        return True
+
+    def _find_compliant_legs(
+        self, request: dict[str, Any], truck: TruckDimensions
+    ) -> tuple[list[EngineLeg] | None, ComplianceReport]:
+        """Retry with each violation excluded. The truck's dimensions are never relaxed."""
+        excluded_positions: list[Position] = []
+        report = ComplianceReport()
+        for _ in range(MAX_ATTEMPT_COUNT):
+            legs = self._client.request_route(request, excluded_positions)
+            if legs is None:
+                break
+            report = check_compliance((leg.coordinates for leg in legs), truck)
+            if not report.violations:
+                return legs, report
+            positions = {
+                item.segment.restriction_id: item.segment.position for item in report.violations
+            }
+            excluded_positions += list(positions.values())[:MAX_EXCLUSIONS_PER_ATTEMPT]
+        return None, report
+
+    def _explain_failure(
+        self, request: dict[str, Any], network: RoadNetwork, violations: list[ExceededLimit]
+    ) -> NoRoute | UnreachableStop:
+        has_road = self._client.locate_stops(request)
+        if not any(has_road):
+            self._require_tiles(network)
+        if all(has_road) or violations:
+            return NoRoute(describe_restrictions(violations))
+        return UnreachableStop(has_road.index(False))
+
+    def _require_tiles(self, network: RoadNetwork) -> None:
+        """An engine without tiles reports itself healthy, and finds no road anywhere."""
+        probe = Position(network.probe_lat, network.probe_lng)
+        request = build_route_request(BASELINE_COSTING, [probe], network.search_cutoff_m)
+        if not any(self._client.locate_stops(request)):
+            message = f"Valhalla has no tiles for the imported extract {network.source_name}"
+            raise UnavailableError("routing_unavailable", message)
+
+
+def _get_road_network() -> RoadNetwork:
+    network = db.session.scalar(select(RoadNetwork))
+    if network is None:
+        message = "routes cannot be verified until `flask roads import` has run"
+        raise UnavailableError("routing_unavailable", message)
+    return network
+
+
+def _find_baseline_violations(
+    baseline: Future[list[EngineLeg] | None], truck: TruckDimensions
+) -> list[ExceededLimit]:
+    """A failed baseline costs only the explanation, never the plan."""
+    try:
+        legs = baseline.result() or []
+    except UnavailableError as error:
+        logger.warning("baseline_route_failed", reason=error.message)
+        return []
+    return check_compliance((leg.coordinates for leg in legs), truck).violations
+
+
+def _join_shapes(legs: list[EngineLeg]) -> str:
+    if len(legs) == 1:
+        return legs[0].shape
+    coordinates = np.concatenate([leg.coordinates for leg in legs]).tolist()
+    shape: str = polyline.encode(coordinates, POLYLINE_PRECISION, geojson=True)
+    return shape
+
+
+def _list_stop_positions(legs: list[EngineLeg]) -> list[Position]:
+    vertices = [legs[0].coordinates[0], *(leg.coordinates[-1] for leg in legs)]
+    return [Position(float(lat), float(lng)) for lng, lat in vertices]

@@ -1,0 +1,1 @@
+"""Rules and queries, one module per domain. Nothing here knows of HTTP."""

@@ -1,0 +1,74 @@
+"""Registration, sign-in and bearer tokens."""
+
+import hashlib
+import secrets
+
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from haulpost.errors import AuthenticationError, ConflictError, ForbiddenError
+from haulpost.extensions import db
+from haulpost.models.accounts import AccountStatus, User
+from haulpost.models.auth import AuthToken
+from haulpost.schemas.accounts import AccountResponse
+from haulpost.schemas.auth import SessionResponse
+from haulpost.services.passwords import hash_password, verify_password
+
+USER_BY_TOKEN_HASH = (
+    select(User)
+    .join(AuthToken)
+    .where(AuthToken.token_hash == bindparam("token_hash"), User.status == AccountStatus.ACTIVE)
+)
+
+
+def register_account(email: str, password: str) -> SessionResponse:
+    user = db.session.scalar(
+        insert(User)
+        .values(email=email, password_hash=hash_password(password))
+        .on_conflict_do_nothing(index_elements=[User.email])
+        .returning(User)
+    )
+    if user is None:
+        raise ConflictError("email_taken", f"email {email} is already registered", field="email")
+    return start_session(user)
+
+
+def sign_in(email: str, password: str) -> SessionResponse:
+    user = find_user_by_email(email)
+    is_match = verify_password(password, user.password_hash if user else None)
+    if user is None or not is_match:
+        raise AuthenticationError("invalid_credentials", "email and password match no account")
+    return start_session(user)
+
+
+def find_user_by_email(email: str) -> User | None:
+    return db.session.scalar(
+        select(User).where(User.email == email, User.status != AccountStatus.DELETED)
+    )
+
+
+def start_session(user: User) -> SessionResponse:
+    if user.status != AccountStatus.ACTIVE:
+        raise ForbiddenError("account_suspended", f"account status is {user.status}")
+    token = secrets.token_urlsafe(32)
+    db.session.add(AuthToken(token_hash=hash_token(token), user_id=user.id))
+    return SessionResponse(token=token, user=AccountResponse.model_validate(user))
+
+
+def authenticate_token(token: str) -> User:
+    user: User | None = db.session.scalar(USER_BY_TOKEN_HASH, {"token_hash": hash_token(token)})
+    if user is None:
+        raise AuthenticationError("unauthenticated", "the bearer token is unknown or revoked")
+    return user
+
+
+def revoke_token(token: str) -> None:
+    db.session.execute(delete(AuthToken).where(AuthToken.token_hash == hash_token(token)))
+
+
+def revoke_all_tokens(user: User) -> None:
+    db.session.execute(delete(AuthToken).where(AuthToken.user_id == user.id))
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

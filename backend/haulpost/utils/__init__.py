@@ -1,0 +1,1 @@
+"""Small functions that depend on no other layer."""

@@ -1,0 +1,30 @@
+from itertools import pairwise
+
+import polyline
+
+from haulpost.providers.routing import PlannedRoute
+from haulpost.utils.geography import compute_distance_mi
+
+
+class FakeRoutingProvider:
+    """Returns `result`, or else straight lines between the stops at 60 mph."""
+
+    def __init__(self, result=None):
+        self.result = result
+        self.requests = []
+
+    def route(self, profile, stops):
+        self.requests.append((profile, stops))
+        distance_mi = sum(compute_distance_mi(*pair) for pair in pairwise(stops))
+        return self.result or PlannedRoute(
+            geometry=polyline.encode(stops, 6),
+            distance_mi=distance_mi,
+            duration_min=distance_mi,
+            stop_positions=list(stops),
+            avoided_restrictions=[],
+            local_access_restrictions=[],
+            is_sample=False,
+        )
+
+    def is_available(self):
+        return True
