@@ -1,0 +1,78 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+
+const MAX_EDGE_PX = 1600;
+const JPEG_QUALITY = 0.8;
+
+// The document directory, because the system may empty the cache while a photo waits in the queue.
+const getDirectory = () => new Directory(Paths.document, "photos");
+// A photo holds its file name only: iOS moves the directory when the app is updated.
+const getFile = (photo) => new File(getDirectory(), photo.name);
+
+const storeResizedCopy = async ({ uri, width, height }) => {
+	const context = ImageManipulator.manipulate(uri);
+	if (Math.max(width, height) > MAX_EDGE_PX) {
+		context.resize(width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
+	}
+	const image = await context.renderAsync();
+	const result = await image.saveAsync({
+		format: SaveFormat.JPEG,
+		compress: JPEG_QUALITY,
+	});
+	const photo = {
+		name: `${randomUUID()}.jpg`,
+		width: result.width,
+		height: result.height,
+	};
+	getDirectory().create({ idempotent: true });
+	await new File(result.uri).move(getFile(photo));
+	return photo;
+};
+
+const SOURCES = {
+	library: {
+		requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+		launch: (options) => ImagePicker.launchImageLibraryAsync(options),
+	},
+	camera: {
+		requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+		launch: (options) => ImagePicker.launchCameraAsync(options),
+	},
+};
+
+/** A local photo is { name, width, height }. It survives a restart until it is removed. */
+export const photos = {
+	/** `source` is "library" or "camera". Resolves to { status: "granted" | "denied", photos }. */
+	pick: async ({ source, maxCount }) => {
+		const { requestPermission, launch } = SOURCES[source];
+		if (!(await requestPermission()).granted) {
+			return { status: "denied", photos: [] };
+		}
+		const { assets } = await launch({
+			mediaTypes: ["images"],
+			allowsMultipleSelection: maxCount > 1,
+			selectionLimit: maxCount,
+		});
+		return {
+			status: "granted",
+			photos: await Promise.all((assets ?? []).slice(0, maxCount).map(storeResizedCopy)),
+		};
+	},
+	getUri: (photo) => getFile(photo).uri,
+	/** Resolves to a value for FormData.append. Rejects when the file is gone. */
+	createFormPart: async (photo) => {
+		const file = getFile(photo);
+		if (!file.exists) {
+			throw new Error(`photo file ${photo.name} does not exist`);
+		}
+		return { uri: file.uri, name: photo.name, type: "image/jpeg" };
+	},
+	remove: (photo) => {
+		const file = getFile(photo);
+		if (file.exists) {
+			file.delete();
+		}
+	},
+};

@@ -1,0 +1,63 @@
+import { StyleSheet } from "react-native";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Column, Row } from "./Stacks";
+import { Touchable } from "./Touchable";
+
+/**
+ * An icon tile or `leading` element, a title, and a `trailing` element. `trailing` lies outside the
+ * pressable area, so it can hold controls. A pressable row without it shows a chevron.
+ */
+export const ListRow = ({
+	icon,
+	tone,
+	leading,
+	title,
+	titleTone,
+	subtitle,
+	trailing,
+	onPress,
+	children,
+	...props
+}) => {
+	const content = (
+		<>
+			{leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+			<Column gap={1} isFlexible>
+				<AppText variant="itemTitle" tone={titleTone} numberOfLines={2}>
+					{title}
+				</AppText>
+				{Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+				{children}
+			</Column>
+			{onPress && trailing === undefined && (
+				<Icon name="chevron-forward" size={20} tone="neutral" />
+			)}
+		</>
+	);
+	return (
+		<Row>
+			{onPress ? (
+				<Touchable isSubtle onPress={onPress} style={styles.content} {...props}>
+					{content}
+				</Touchable>
+			) : (
+				<Row style={styles.content}>{content}</Row>
+			)}
+			{trailing}
+		</Row>
+	);
+};
+
+const styles = StyleSheet.create({
+	content: {
+		flex: 1,
+		minHeight: 56,
+		paddingVertical: 9,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+	},
+});

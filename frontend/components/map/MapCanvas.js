@@ -1,0 +1,92 @@
+import { openBrowserAsync } from "expo-web-browser";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAdapters } from "../../context/AdaptersContext";
+import { usePalette } from "../../context/PaletteContext";
+import { AppText } from "../AppText";
+import { Notice } from "../Notice";
+import { Touchable } from "../Touchable";
+
+const ATTRIBUTION_URL = "https://www.mapbox.com/about/maps/";
+const EDGE_PADDING = 32;
+const NO_ITEMS = [];
+
+/**
+ * A map that fills its parent.
+ *
+ * bounds          { south, north, west, east } to show; the map moves when they change
+ * coveredTop      height hidden by controls; coveredBottom likewise by a sheet
+ * markers         { id, position, label, element, zIndex?, onPress? }; redrawn when label changes
+ * lines           { id, positions, color, width }
+ * circles         { id, center, radiusMi, strokeColor, fillColor }
+ * overlayTileUrl  a {z}/{x}/{y} template that is drawn over the map
+ * onPress         receives a position; onBoundsChange receives the whole view's bounds
+ */
+export const MapCanvas = ({
+	coveredTop = 0,
+	coveredBottom = 0,
+	isSatellite = false,
+	isInteractive = true,
+	markers = NO_ITEMS,
+	lines = NO_ITEMS,
+	circles = NO_ITEMS,
+	...props
+}) => {
+	const { MapView } = useAdapters();
+	const palette = usePalette();
+	const [areTilesAvailable, setAreTilesAvailable] = useState(true);
+	const themeStyle = palette.isDark ? "dark" : "light";
+
+	return (
+		<View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]}>
+			<MapView
+				mapStyle={isSatellite ? "satellite" : themeStyle}
+				padding={{
+					top: coveredTop + EDGE_PADDING,
+					bottom: coveredBottom + EDGE_PADDING,
+					left: EDGE_PADDING,
+					right: EDGE_PADDING,
+				}}
+				isInteractive={isInteractive}
+				markers={markers}
+				lines={lines}
+				circles={circles}
+				onTileStatusChange={setAreTilesAvailable}
+				{...props}
+			/>
+			<View style={[styles.footer, { bottom: coveredBottom + 4 }]}>
+				{areTilesAvailable ? (
+					<Touchable
+						role="link"
+						hitSlop={14}
+						onPress={() => openBrowserAsync(ATTRIBUTION_URL)}
+						style={[styles.attribution, { backgroundColor: palette.panelBackground }]}
+					>
+						<AppText
+							variant="secondary"
+							maxFontSizeMultiplier={1}
+							style={styles.attributionText}
+						>
+							© Mapbox © OpenStreetMap{isSatellite && " © Maxar"}
+						</AppText>
+					</Touchable>
+				) : (
+					<Notice tone="neutral" icon="map-outline" message="The map couldn’t load." />
+				)}
+			</View>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	untouchable: { pointerEvents: "none" },
+	footer: { position: "absolute", left: 12, right: 12, pointerEvents: "box-none" },
+	attribution: {
+		alignSelf: "flex-end",
+		paddingHorizontal: 6,
+		borderRadius: 6,
+		opacity: 0.9,
+	},
+	attributionText: { fontSize: 12, lineHeight: 17 },
+});

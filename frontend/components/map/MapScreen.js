@@ -1,0 +1,111 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { usePalette } from "../../context/PaletteContext";
+import { GAP, GUTTER, RADII } from "../../theme/metrics";
+import { ActionBar } from "../ActionBar";
+import { BackButton } from "../BackButton";
+import { useSheetSurfaceProps } from "../ModalSheet";
+import { OfflineBanner } from "../OfflineBanner";
+import { Column, Row } from "../Stacks";
+import { MapCanvas } from "./MapCanvas";
+
+const HEADER_HEIGHT = 62;
+const COLLAPSED_SHEET_HEIGHT = 96;
+
+/** The scrolling content of a MapScreen's sheet, where that is not a list. */
+export const SheetContent = ({ children }) => (
+	<BottomSheetScrollView
+		contentContainerStyle={[
+			styles.content,
+			{ paddingBottom: useSafeAreaInsets().bottom + GUTTER },
+		]}
+	>
+		{children}
+	</BottomSheetScrollView>
+);
+
+/**
+ * A map under a sheet that holds `children`. `map` is MapCanvas's props, or null while loading.
+ * `header` stands beside the back button, `controls` below it, and `footer` under the sheet.
+ */
+export const MapScreen = ({
+	map,
+	header,
+	controls,
+	footer,
+	sheetFraction = 0.44,
+	sheetRef,
+	children,
+}) => {
+	const backgroundColor = usePalette().screenBackground;
+	const insets = useSafeAreaInsets();
+	const surfaceProps = useSheetSurfaceProps();
+	const [height, setHeight] = useState(0);
+	const [controlsHeight, setControlsHeight] = useState(0);
+	const [sheetIndex, setSheetIndex] = useState(1);
+	const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (footer ? 0 : insets.bottom);
+	const snapPoints = useMemo(
+		() => [collapsedHeight, height * sheetFraction, height - insets.top - HEADER_HEIGHT],
+		[collapsedHeight, height, sheetFraction, insets.top],
+	);
+
+	return (
+		<View style={[styles.fill, { backgroundColor }]}>
+			<View
+				style={styles.stage}
+				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+			>
+				{map && height > 0 && (
+					<MapCanvas
+						coveredTop={insets.top + controlsHeight}
+						coveredBottom={snapPoints[Math.min(sheetIndex, 1)]}
+						{...map}
+					/>
+				)}
+				<Column
+					style={[styles.controls, { top: insets.top }]}
+					onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+				>
+					<Row gap={8} style={styles.header}>
+						<BackButton />
+						{header}
+					</Row>
+					<OfflineBanner style={styles.banner} />
+					{controls}
+				</Column>
+				{height > 0 && (
+					<BottomSheet
+						ref={sheetRef}
+						index={1}
+						snapPoints={snapPoints}
+						enableDynamicSizing={false}
+						animateOnMount={false}
+						onChange={setSheetIndex}
+						{...surfaceProps}
+					>
+						{children}
+					</BottomSheet>
+				)}
+			</View>
+			{footer && <ActionBar>{footer}</ActionBar>}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	stage: { flex: 1, overflow: "hidden" },
+	controls: {
+		position: "absolute",
+		left: GUTTER,
+		right: GUTTER,
+		paddingTop: 9,
+		pointerEvents: "box-none",
+	},
+	header: { pointerEvents: "box-none" },
+	banner: { borderRadius: RADII.field },
+	content: { paddingHorizontal: GUTTER, gap: GAP },
+});

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { Provider as StoreProvider } from "react-redux";
+
+import { useAdapters } from "../context/AdaptersContext";
+import { restoreOfflineCopies, saveOfflineCopies } from "../queries/offlineCopies";
+import { createQueryClient } from "../queries/queryClient";
+import { openAccountStore } from "../store";
+
+/** Gives its children a store and a query cache that hold one account's data only. */
+export const AccountScope = ({ userId, children }) => {
+	const { crashReporter } = useAdapters();
+	const [scope, setScope] = useState(null);
+
+	useEffect(() => {
+		const opening = openAccountStore(userId, crashReporter.recordError).then(
+			({ store, persistor }) => {
+				const queryClient = createQueryClient(crashReporter);
+				restoreOfflineCopies(queryClient, store);
+				const stopSaving = saveOfflineCopies(queryClient, store);
+				setScope({ store, queryClient });
+				return () => {
+					stopSaving();
+					persistor.flush();
+					persistor.pause();
+					queryClient.clear();
+				};
+			},
+		);
+		return () => {
+			opening.then((closeScope) => closeScope());
+		};
+	}, [userId, crashReporter]);
+
+	return (
+		scope && (
+			<StoreProvider store={scope.store}>
+				<QueryClientProvider client={scope.queryClient}>{children}</QueryClientProvider>
+			</StoreProvider>
+		)
+	);
+};

@@ -1,0 +1,20 @@
+import { createURL } from "expo-linking";
+
+import { STACK_SCREENS, TAB_SCREENS } from "./screens";
+
+const mapPathsByName = (screens) =>
+	Object.fromEntries(
+		screens.filter(({ path }) => path).map(({ name, path }) => [name, path]),
+	);
+
+export const createLinking = () => ({
+	prefixes: [createURL("/"), "haulpost://"],
+	config: {
+		// A deep link opens above the tabs, so that Back leads into the app.
+		initialRouteName: "Tabs",
+		screens: {
+			Tabs: { screens: mapPathsByName(TAB_SCREENS) },
+			...mapPathsByName(STACK_SCREENS),
+		},
+	},
+});

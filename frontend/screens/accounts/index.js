@@ -1,0 +1,5 @@
+import { ProfileScreen } from "./ProfileScreen";
+
+export const accountScreens = [
+	{ name: "Profile", component: ProfileScreen, path: "profile" },
+];
