@@ -1,0 +1,15 @@
+const { fillField, pressButton } = require("./controls");
+
+const chooseStop = async (page, roleName, searchText, label) => {
+	await pressButton(page, new RegExp(`^${roleName}:`));
+	await fillField(page, "City or ZIP code", searchText);
+	await pressButton(page, label);
+};
+
+const planTrip = async (page, origin, destination) => {
+	await chooseStop(page, "Origin", origin, origin);
+	await chooseStop(page, "Destination", destination, destination);
+	await pressButton(page, "Plan truck route");
+};
+
+module.exports = { chooseStop, planTrip };
