@@ -10,4 +10,9 @@ const createProject = (platform) => ({
 	],
 });
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+	projects: ["ios", "android"].map(createProject),
+	testTimeout: 60_000,
+	// react-query holds five-minute garbage collection timers after the app is unmounted.
+	forceExit: true,
+};
