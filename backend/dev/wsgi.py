@@ -5,14 +5,17 @@ from flask_cors import CORS
 from dev.endpoints import register_dev_endpoints
 from dev.fakes.email import FakeEmailSender
 from dev.fakes.push import FakePushSender
+from dev.fakes.weather import FakeWeatherProvider
 from dev.settings import create_dev_settings, get_state_directory
 from haulpost import create_app
 from haulpost.providers.factory import create_providers
+from haulpost.providers.weather.cache import CachedWeatherProvider
 
 settings = create_dev_settings()
 providers = create_providers(settings)
 providers.email = providers.email or FakeEmailSender(get_state_directory())
 providers.push = providers.push or FakePushSender(get_state_directory())
+providers.weather = providers.weather or CachedWeatherProvider(FakeWeatherProvider())
 
 app = create_app(settings, providers)
 register_dev_endpoints(app)

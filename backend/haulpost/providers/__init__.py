@@ -8,6 +8,7 @@ from haulpost.providers.email import EmailSender
 from haulpost.providers.geocoding import GeocodingProvider
 from haulpost.providers.push import PushSender
 from haulpost.providers.routing import RoutingProvider
+from haulpost.providers.weather import WeatherProvider
 
 
 @dataclass
@@ -16,6 +17,7 @@ class Providers:
     email: EmailSender | None = None
     push: PushSender | None = None
     geocoding: GeocodingProvider | None = None
+    weather: WeatherProvider | None = None
 
 
 def get_providers() -> Providers:
