@@ -3,16 +3,18 @@
 import hashlib
 import secrets
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from haulpost.errors import AuthenticationError, ConflictError, ForbiddenError
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User
-from haulpost.models.auth import AuthToken
+from haulpost.models.auth import AuthToken, SocketConnection
 from haulpost.schemas.accounts import AccountResponse
 from haulpost.schemas.auth import SessionResponse
+from haulpost.schemas.push import PushTokenRequest
 from haulpost.services.passwords import hash_password, verify_password
+from haulpost.services.realtime import close_sockets
 
 USER_BY_TOKEN_HASH = (
     select(User)
@@ -63,12 +65,34 @@ def authenticate_token(token: str) -> User:
 
 
 def revoke_token(token: str) -> None:
-    db.session.execute(delete(AuthToken).where(AuthToken.token_hash == hash_token(token)))
+    _delete_tokens(AuthToken.token_hash == hash_token(token))
 
 
 def revoke_all_tokens(user: User) -> None:
-    db.session.execute(delete(AuthToken).where(AuthToken.user_id == user.id))
+    _delete_tokens(AuthToken.user_id == user.id)
+
+
+def register_push_token(token: str, request: PushTokenRequest) -> None:
+    """Move the push token to this sign-in: a phone that signed out offline still holds it."""
+    db.session.execute(
+        update(AuthToken)
+        .where(AuthToken.push_token == request.token)
+        .values(push_token=None, push_platform=None)
+    )
+    db.session.execute(
+        update(AuthToken)
+        .where(AuthToken.token_hash == hash_token(token))
+        .values(push_token=request.token, push_platform=request.platform)
+    )
 
 
 def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
+
+
+def _delete_tokens(condition: ColumnElement[bool]) -> None:
+    socket_ids = db.session.scalars(
+        select(SocketConnection.socket_id).join(AuthToken).where(condition)
+    ).all()
+    db.session.execute(delete(AuthToken).where(condition))
+    close_sockets(socket_ids)
