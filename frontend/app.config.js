@@ -58,7 +58,11 @@ module.exports = {
 		],
 		[
 			"expo-notifications",
-			{ icon: "./assets/notification-icon.png", color: BRAND_COLOR },
+			{
+				icon: "./assets/notification-icon.png",
+				color: BRAND_COLOR,
+				defaultChannel: "default",
+			},
 		],
 		["expo-secure-store", { faceIDPermission: false }],
 		[

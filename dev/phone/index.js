@@ -5,9 +5,14 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import { consoleCrashReporter } from "../consoleCrashReporter";
+import { silentPush } from "../silentPush";
 
 const [bundlerHost] = Constants.expoConfig.hostUri.split(":");
 const apiUrl = `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
-const adapters = { ...deviceAdapters, crashReporter: consoleCrashReporter };
+const adapters = {
+	...deviceAdapters,
+	crashReporter: consoleCrashReporter,
+	push: silentPush,
+};
 
 registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);

@@ -16,7 +16,12 @@ const FakeMap = ({ markers }) =>
 
 export const createFakeAdapters = (overrides) => ({
 	backButton: { intercept: jest.fn(() => () => {}) },
+	camera: {
+		CodeScanner: (props) => <View testID="code-scanner" {...props} />,
+		getPermissionStatus: jest.fn(async () => "granted"),
+	},
 	crashReporter: { recordError: jest.fn(console.error) },
+	DatePicker: (props) => <View testID="date-picker" {...props} />,
 	MapView: FakeMap,
 	network: { subscribe: jest.fn(() => () => {}) },
 	photos: {
@@ -33,6 +38,13 @@ export const createFakeAdapters = (overrides) => ({
 			status: "granted",
 			position: { lat: 39.13, lng: -88.56 },
 		})),
+	},
+	push: {
+		getPermissionStatus: jest.fn(async () => "denied"),
+		getToken: jest.fn(async () => ({ platform: "ios", token: "push-token" })),
+		subscribeToToken: jest.fn(() => () => {}),
+		subscribeToTaps: jest.fn(() => () => {}),
+		unregister: jest.fn(async () => {}),
 	},
 	secureStorage: createMemoryStorage(),
 	systemSettings: { open: jest.fn() },

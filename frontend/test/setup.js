@@ -25,6 +25,7 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
 	require("react-native-worklets/lib/module/mock"),
 );
+jest.mock("socket.io-client", () => require("./socketMock"));
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,7 +1,11 @@
 import { consoleCrashReporter } from "../../consoleCrashReporter";
-import { getDeviceState, getPermissionStatus } from "../settings";
+import { getDeviceState } from "../settings";
+import { camera } from "./camera";
+import { requestPermissionStatus } from "./permissions";
 import { photos } from "./photos";
+import { PreviewDatePicker } from "./PreviewDatePicker";
 import { PreviewMap } from "./PreviewMap";
+import { push } from "./push";
 
 const EFFINGHAM_ILLINOIS = { lat: 39.1312, lng: -88.5581 };
 
@@ -16,23 +20,23 @@ export const previewAdapters = {
 		intercept: (onPress) =>
 			listenToWindow(["keyup"], (event) => event.key === "Escape" && onPress()),
 	},
+	camera,
 	crashReporter: consoleCrashReporter,
+	DatePicker: PreviewDatePicker,
 	MapView: PreviewMap,
 	network: {
 		subscribe: (onChange) => listenToWindow(["online", "offline"], () => onChange()),
 	},
 	photos,
 	position: {
-		getCurrentPosition: async ({ shouldAsk }) => {
-			if (shouldAsk && getPermissionStatus("location") === "undetermined") {
-				getDeviceState().permissions.location = "granted";
-			}
-			const status = getPermissionStatus("location");
+		getCurrentPosition: async (options) => {
+			const status = requestPermissionStatus("location", options);
 			return status === "granted"
 				? { status, position: getDeviceState().position ?? EFFINGHAM_ILLINOIS }
 				: { status };
 		},
 	},
+	push,
 	secureStorage: {
 		getItem: async (key) => localStorage.getItem(`secure:${key}`),
 		setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
