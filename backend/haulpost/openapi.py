@@ -7,11 +7,18 @@ from typing import Any
 from apiflask import APIFlask
 
 from haulpost.middleware.authentication import is_public_view
+from haulpost.middleware.idempotency import HEADER_NAME, KEY_PATTERN
 from haulpost.schemas.common import ErrorResponse
 
 ERROR_RESPONSE = {
     "description": "Error",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+IDEMPOTENCY_PARAMETER = {
+    "name": HEADER_NAME,
+    "in": "header",
+    "description": "A repeat with the same key returns the first response.",
+    "schema": {"type": "string", "pattern": KEY_PATTERN},
 }
 
 
@@ -38,7 +45,7 @@ def _add_error_schema(document: dict[str, Any]) -> None:
 
 
 def _describe_operations(app: APIFlask, document: dict[str, Any]) -> None:
-    """Add the error response to every operation, and the token to each non-public one."""
+    """Add what the middleware contributes: errors, the bearer token and the idempotency key."""
     for rule in app.url_map.iter_rules():
         path = re.sub(r"<(?:[^:>]+:)?([^>]+)>", r"{\1}", rule.rule)
         view = app.view_functions[rule.endpoint]
@@ -47,6 +54,8 @@ def _describe_operations(app: APIFlask, document: dict[str, Any]) -> None:
                 operation["operationId"] = view.__name__
                 operation["responses"]["default"] = ERROR_RESPONSE
                 operation["security"] = [] if is_public_view(view) else [{"bearerAuth": []}]
+                if getattr(view, "accepts_idempotency_key", False):
+                    operation.setdefault("parameters", []).append(IDEMPOTENCY_PARAMETER)
 
 
 def _flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:

@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from haulpost.middleware.authentication import authenticate_request
 from haulpost.middleware.error_handling import register_error_handlers
+from haulpost.middleware.photo_transfer import raise_limit_for_uploads
 from haulpost.middleware.rate_limits import register_rate_limits
 from haulpost.middleware.request_logging import register_request_logging
 from haulpost.middleware.transactions import finish_transaction
@@ -16,6 +17,7 @@ def register_middleware(app: APIFlask, settings: Settings) -> None:
     register_request_logging(app)
     app.before_request(authenticate_request)
     register_rate_limits(app, settings)
+    app.before_request(raise_limit_for_uploads)
     app.after_request(finish_transaction)
     register_error_handlers(app)
     proxy_count = settings.trusted_proxy_count

@@ -1,3 +1,4 @@
+import uuid
 from enum import StrEnum
 
 from sqlalchemy import ARRAY, Text
@@ -56,6 +57,10 @@ class User(Base):
     endorsements: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     job_type: Mapped[JobType | None]
     nearby_visible: Mapped[bool] = mapped_column(default=False)
+    # No foreign key, which would make users and photos depend on each other.
+    avatar_photo_id: Mapped[uuid.UUID | None]
+    badge_id: Mapped[str | None]
+    muted_notification_groups: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     # Set when the first truck profile is saved, which is the last step of onboarding.
     is_onboarded: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]

@@ -1,15 +1,21 @@
+import uuid
+
 from sqlalchemy import select
 
 from haulpost.errors import ForbiddenError
 from haulpost.extensions import db
 from haulpost.models.accounts import User
+from haulpost.models.photos import PhotoPurpose
 from haulpost.schemas.accounts import ProfileUpdateRequest
+from haulpost.services.photos import delete_photos, get_own_photos
 
 
 def update_profile(user: User, request: ProfileUpdateRequest) -> User:
-    for name, value in request.model_dump(exclude_none=True).items():
-        setattr(user, name, value)
-    user.endorsements = sorted({str(endorsement) for endorsement in user.endorsements})
+    changes = request.model_dump(mode="json", exclude_none=True, exclude={"avatar_photo_id"})
+    for name, value in changes.items():
+        setattr(user, name, sorted(set(value)) if isinstance(value, list) else value)
+    if "avatar_photo_id" in request.model_fields_set:
+        _replace_avatar(user, request.avatar_photo_id)
     return user
 
 
@@ -23,3 +29,13 @@ def require_verified(user: User) -> None:
         raise ForbiddenError(
             "verification_required", f"verification must be verified, got {user.verification}"
         )
+
+
+def _replace_avatar(user: User, photo_id: uuid.UUID | None) -> None:
+    if photo_id == user.avatar_photo_id:
+        return
+    if photo_id:
+        get_own_photos(user, [photo_id], PhotoPurpose.AVATAR, field="avatarPhotoId")
+    if user.avatar_photo_id:
+        delete_photos([user.avatar_photo_id])
+    user.avatar_photo_id = photo_id
