@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
+import { RemotePhoto } from "./RemotePhoto";
 import { usePalette } from "../context/PaletteContext";
 import { getInitials } from "../utils/drivers";
 
@@ -32,6 +33,9 @@ export const Avatar = ({ driver, size = 44 }) => {
 			>
 				{getInitials(driver.displayName)}
 			</AppText>
+			{driver.avatarUrl && (
+				<RemotePhoto path={driver.avatarUrl} style={StyleSheet.absoluteFill} />
+			)}
 		</View>
 	);
 };

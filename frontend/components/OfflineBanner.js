@@ -1,13 +1,23 @@
+import { useContext } from "react";
 import { StyleSheet } from "react-native";
+import { ReactReduxContext, useSelector } from "react-redux";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Stacks";
 import { usePalette } from "../context/PaletteContext";
 import { useIsOnline } from "../hooks/useIsOnline";
+import { selectPendingWriteCount } from "../store/writeQueue";
+import { formatCount } from "../utils/format";
+
+const PendingWritesText = () => {
+	const count = useSelector(selectPendingWriteCount);
+	return count > 0 && ` ${formatCount(count, "item")} will send when you’re back.`;
+};
 
 export const OfflineBanner = ({ style }) => {
 	const backgroundColor = usePalette().tones.warning.background;
+	const hasAccountStore = useContext(ReactReduxContext) !== null;
 	return (
 		!useIsOnline() && (
 			<Row
@@ -18,7 +28,7 @@ export const OfflineBanner = ({ style }) => {
 			>
 				<Icon name="cloud-offline" size={18} tone="warning" />
 				<AppText variant="tag" tone="warning">
-					You’re offline.
+					You’re offline.{hasAccountStore && <PendingWritesText />}
 				</AppText>
 			</Row>
 		)

@@ -6,6 +6,7 @@ import { createLinking } from "./linking";
 import { NavigationRoot } from "./NavigationRoot";
 import { STACK_SCREENS } from "./screens";
 import { TabNavigator } from "./TabNavigator";
+import { WriteQueueSender } from "./WriteQueueSender";
 import { QueryState } from "../components/QueryState";
 import { Screen } from "../components/Screen";
 import { useAccountQuery } from "../queries/accounts";
@@ -46,6 +47,7 @@ export const SignedInNavigator = () => {
 				))}
 			</Stack.Navigator>
 			<AccountEffects />
+			<WriteQueueSender />
 		</NavigationRoot>
 	);
 };

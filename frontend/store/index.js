@@ -5,8 +5,9 @@ import { createMigrate, persistReducer, persistStore } from "redux-persist";
 import { offlineCopiesSlice } from "./offlineCopies";
 import { preferencesSlice } from "./preferences";
 import { tripDraftSlice } from "./tripDraft";
+import { writeQueueSlice } from "./writeQueue";
 
-const SLICES = [offlineCopiesSlice, preferencesSlice, tripDraftSlice];
+const SLICES = [offlineCopiesSlice, preferencesSlice, tripDraftSlice, writeQueueSlice];
 
 // When a slice's stored shape changes, raise the version and add
 // { [slice name]: { [new version]: (oldState) => newState } } with a test.
