@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from flask import current_app
 
 from haulpost.providers.email import EmailSender
+from haulpost.providers.feeds import FeedClient
 from haulpost.providers.geocoding import GeocodingProvider
 from haulpost.providers.push import PushSender
 from haulpost.providers.routing import RoutingProvider
@@ -18,6 +19,7 @@ class Providers:
     push: PushSender | None = None
     geocoding: GeocodingProvider | None = None
     weather: WeatherProvider | None = None
+    feeds: FeedClient | None = None
 
 
 def get_providers() -> Providers:

@@ -1,5 +1,6 @@
 from haulpost.providers import Providers
 from haulpost.providers.email import SmtpEmailSender
+from haulpost.providers.feeds import FeedClient
 from haulpost.providers.geocoding import create_geocoding_provider
 from haulpost.providers.push import create_push_sender
 from haulpost.providers.routing.valhalla import ValhallaClient
@@ -12,7 +13,9 @@ from haulpost.settings import Settings
 def create_providers(settings: Settings) -> Providers:
     """The production provider for each address that is set."""
     providers = Providers(
-        push=create_push_sender(settings), geocoding=create_geocoding_provider(settings)
+        push=create_push_sender(settings),
+        geocoding=create_geocoding_provider(settings),
+        feeds=FeedClient(),
     )
     if settings.valhalla_url:
         providers.routing = VerifiedRoutingProvider(ValhallaClient(settings.valhalla_url))

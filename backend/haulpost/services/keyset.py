@@ -1,0 +1,47 @@
+import uuid
+from datetime import UTC, datetime
+from typing import Any
+
+from sqlalchemy import Select, bindparam, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from haulpost.extensions import db
+from haulpost.schemas.common import PageQuery
+from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
+
+FIRST_PAGE_KEY = (datetime(9999, 1, 1, tzinfo=UTC), uuid.UUID(int=0))
+
+
+class NewestFirstQuery:
+    """A select of columns, built once, that is paged by a time column and an id column."""
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        time_column: InstrumentedAttribute[datetime],
+        id_column: InstrumentedAttribute[uuid.UUID],
+    ) -> None:
+        last_key = tuple_(
+            bindparam("last_time", type_=time_column.type),
+            bindparam("last_id", type_=id_column.type),
+        )
+        self._key_names = (time_column.key, id_column.key)
+        self._statement = (
+            statement.where(tuple_(time_column, id_column) < last_key)
+            .order_by(time_column.desc(), id_column.desc())
+            .limit(bindparam("row_limit"))
+        )
+
+    def load_page(self, query: PageQuery, **parameters: Any) -> dict[str, Any]:
+        """Returns the fields of a Page, with a dictionary per row."""
+        last_time, last_id = (
+            decode_cursor(query.cursor, TimeCursor) if query.cursor else FIRST_PAGE_KEY
+        )
+        parameters.update(last_time=last_time, last_id=last_id, row_limit=query.limit + 1)
+        result = db.session.connection().execute(self._statement, parameters)
+        names = list(result.keys())
+        rows = [dict(zip(names, row, strict=True)) for row in result.all()]
+        items, next_cursor = split_page(
+            rows, query.limit, lambda row: tuple(row[name] for name in self._key_names)
+        )
+        return {"items": items, "next_cursor": next_cursor}
