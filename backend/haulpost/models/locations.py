@@ -147,9 +147,9 @@ class LocationSource(Base):
 
     __tablename__ = "location_sources"
 
+    location_id: Mapped[LocationId] = mapped_column(primary_key=True)
     dataset: Mapped[str] = mapped_column(primary_key=True)
-    source_id: Mapped[str] = mapped_column(primary_key=True)
-    location_id: Mapped[LocationId] = mapped_column(index=True)
+    source_id: Mapped[str]
     # Among a location's sources, the lowest rank wins a field.
     rank: Mapped[int]
     record: Mapped[dict[str, Any]]

@@ -194,4 +194,4 @@ class LocationDetailResponse(LocationResponse):
     daily_hours: list[DailyHoursResponse]
     report_kinds: list[LocationReportKind]
     typical_parking: TypicalParking | None
-    datasets: list[str]
+    publishers: Annotated[list[str], Field(description="Such as osm, atp, overture, usdot.")]

@@ -37,7 +37,7 @@ def get_location_detail(location_id: uuid.UUID) -> LocationDetailResponse:
             "daily_hours": list_daily_hours(hours, time_zone, now),
             "report_kinds": list_report_kinds(fields["type"], fields["amenities"]),
             "typical_parking": load_typical_parking([location_id]).get(location_id),
-            "datasets": list(dict.fromkeys(datasets)),
+            "publishers": list(dict.fromkeys(name.partition(":")[0] for name in datasets)),
         }
     )
 

@@ -1,0 +1,92 @@
+"""One review per driver and location. A trigger recomputes the location's rating."""
+
+import uuid
+
+from sqlalchemy import bindparam, delete, select, tuple_
+
+from haulpost.errors import NotFoundError
+from haulpost.extensions import db
+from haulpost.models.accounts import User
+from haulpost.models.locations import Review
+from haulpost.models.points import PointKind
+from haulpost.models.reports import ContentReport, ReportTargetType
+from haulpost.schemas.common import PageQuery
+from haulpost.schemas.reviews import ReviewPage, ReviewRequest, SavedReviewResponse
+from haulpost.services import points, reports
+from haulpost.services.accounts import lock_account
+from haulpost.services.locations import get_location
+from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
+from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+
+VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
+REVIEWS = (
+    select(*Review.__table__.c, bundle_driver_columns("author"))
+    .join_from(Review, User, User.id == Review.user_id)
+    .where(Review.location_id == bindparam("location_id"))
+)
+OWN_REVIEW = REVIEWS.where(Review.user_id == VIEWER_ID)
+OTHERS_REVIEWS = (
+    REVIEWS.where(
+        Review.user_id != VIEWER_ID, ~Review.hidden, build_visibility_condition(VIEWER_ID)
+    )
+    .order_by(Review.created_at.desc(), Review.id.desc())
+    .limit(bindparam("row_count"))
+)
+
+
+def list_reviews(viewer: User, location_id: uuid.UUID, query: PageQuery) -> ReviewPage:
+    parameters = {"viewer_id": viewer.id, "location_id": location_id, "row_count": query.limit + 1}
+    statement, own_review = OTHERS_REVIEWS, None
+    if query.cursor:
+        last_key = decode_cursor(query.cursor, TimeCursor)
+        statement = statement.where(tuple_(Review.created_at, Review.id) < last_key)
+    else:
+        get_location(location_id)
+        own_review = db.session.execute(OWN_REVIEW, parameters).first()
+    rows = db.session.execute(statement, parameters).all()
+    items, next_cursor = split_page(rows, query.limit, lambda row: (row.created_at, row.id))
+    return ReviewPage.model_validate(
+        {"items": items, "next_cursor": next_cursor, "own_review": own_review}
+    )
+
+
+def save_review(user: User, location_id: uuid.UUID, request: ReviewRequest) -> SavedReviewResponse:
+    """Create the driver's review, or replace its content, which earns no points."""
+    get_location(location_id)
+    lock_account(user)
+    review = _find_own_review(user, location_id)
+    is_new = review is None
+    review = review or Review(location_id=location_id, user_id=user.id)
+    review.rating, review.text = request.rating, request.text
+    db.session.add(review)
+    db.session.flush()
+    points_earned = points.award_points(user, PointKind.REVIEW, review.id) if is_new else 0
+    row = db.session.execute(OWN_REVIEW, {"viewer_id": user.id, "location_id": location_id}).one()
+    return SavedReviewResponse.model_validate({**row._asdict(), "points_earned": points_earned})
+
+
+def delete_own_review(user: User, location_id: uuid.UUID, review_id: uuid.UUID) -> None:
+    lock_account(user)
+    review = _find_own_review(user, location_id)
+    if review is None or review.id != review_id:
+        raise NotFoundError("review", review_id)
+    delete_review(review)
+
+
+def delete_review(review: Review) -> None:
+    points.revoke_points(PointKind.REVIEW, review.id)
+    reports.delete_open_reports([review.id])
+    db.session.execute(delete(Review).where(Review.id == review.id))
+
+
+def report_review(
+    reporter: User, location_id: uuid.UUID, review_id: uuid.UUID, reason: str
+) -> ContentReport:
+    review = db.session.get(Review, review_id)
+    if review is None or review.location_id != location_id:
+        raise NotFoundError("review", review_id)
+    return reports.file_report(reporter, ReportTargetType.REVIEW, review_id, reason)
+
+
+def _find_own_review(user: User, location_id: uuid.UUID) -> Review | None:
+    return db.session.scalar(select(Review).filter_by(user_id=user.id, location_id=location_id))
