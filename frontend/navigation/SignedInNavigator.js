@@ -11,6 +11,7 @@ import { QueryState } from "../components/QueryState";
 import { Screen } from "../components/Screen";
 import { useAccountQuery } from "../queries/accounts";
 import { OnboardingScreen } from "../screens/accounts/OnboardingScreen";
+import { BadgeCelebration } from "../screens/points/BadgeCelebration";
 
 const Stack = createNativeStackNavigator();
 
@@ -48,6 +49,7 @@ export const SignedInNavigator = () => {
 			</Stack.Navigator>
 			<AccountEffects />
 			<WriteQueueSender />
+			<BadgeCelebration />
 		</NavigationRoot>
 	);
 };

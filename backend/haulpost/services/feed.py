@@ -116,7 +116,7 @@ def _build_page_statement(
     )
 
 
-def _restrict_to_friends(posts: Select[Any]) -> Select[Any]:
+def _restrict_to_friends(posts: Any) -> Select[Any]:
     """Read one page per friend from the author index, however rarely the friends post."""
     friends = select_friend_ids(VIEWER_ID).subquery()
     authors = union_all(select(friends.c.friend_id), select(VIEWER_ID)).subquery()
