@@ -50,6 +50,7 @@ const MapMarker = ({ marker }) => {
 /** The props are described at components/map/MapCanvas.js. */
 export const NativeMap = ({
 	bounds,
+	focusKey,
 	padding,
 	mapStyle,
 	overlayTileUrl,
@@ -66,32 +67,19 @@ export const NativeMap = ({
 	const [hasLayout, setHasLayout] = useState(false);
 	const isOnline = useIsOnline();
 	const { south, north, west, east } = bounds;
-	const { top, right, bottom, left } = padding;
 
+	// A change of the padding alone must not undo the driver's panning.
+	const fitCorners = useEffectEvent((corners) =>
+		mapRef.current.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive }),
+	);
 	useEffect(() => {
 		if (isReady && hasLayout) {
-			const corners = [
+			fitCorners([
 				{ latitude: south, longitude: west },
 				{ latitude: north, longitude: east },
-			];
-			mapRef.current.fitToCoordinates(corners, {
-				edgePadding: { top, right, bottom, left },
-				animated: isInteractive,
-			});
+			]);
 		}
-	}, [
-		isReady,
-		hasLayout,
-		isInteractive,
-		south,
-		north,
-		west,
-		east,
-		top,
-		right,
-		bottom,
-		left,
-	]);
+	}, [isReady, hasLayout, south, north, west, east, focusKey]);
 
 	const reportTileStatus = useEffectEvent(onTileStatusChange);
 	useEffect(() => {

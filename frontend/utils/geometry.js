@@ -28,3 +28,23 @@ export const computeBoundsAround = ({ lat, lng }, radiusMi) => {
 		east: lng + lngSpan,
 	};
 };
+
+export const computeCenter = ({ south, north, west, east }) => ({
+	lat: (south + north) / 2,
+	lng: (west + east) / 2,
+});
+
+const EARTH_RADIUS_MI = 3958.8;
+const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
+
+export const computeDistanceMi = (first, second) => {
+	const haversine =
+		Math.sin(convertToRadians(second.lat - first.lat) / 2) ** 2 +
+		Math.cos(convertToRadians(first.lat)) *
+			Math.cos(convertToRadians(second.lat)) *
+			Math.sin(convertToRadians(second.lng - first.lng) / 2) ** 2;
+	return 2 * EARTH_RADIUS_MI * Math.asin(Math.min(1, Math.sqrt(haversine)));
+};
+
+export const containsPosition = ({ south, north, west, east }, { lat, lng }) =>
+	lat >= south && lat <= north && lng >= west && lng <= east;

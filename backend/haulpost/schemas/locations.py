@@ -133,6 +133,7 @@ class LocationResponse(ApiModel):
     review_count: int
     is_sample: bool
     distance_mi: float | None = None
+    report_kinds: list[LocationReportKind]
     parking: ParkingStatus | None
     fuel: FuelStatus | None
     scale: ScaleStatusResponse | None
@@ -192,6 +193,5 @@ class LocationDetailResponse(LocationResponse):
     time_zone_abbreviation: str
     next_change_at: Annotated[datetime | None, Field(description="With the location's offset.")]
     daily_hours: list[DailyHoursResponse]
-    report_kinds: list[LocationReportKind]
     typical_parking: TypicalParking | None
     publishers: Annotated[list[str], Field(description="Such as osm, atp, overture, usdot.")]

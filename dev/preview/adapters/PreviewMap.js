@@ -77,6 +77,7 @@ const OverlayLayer = ({ map, url }) => {
 const MapContent = ({
 	map,
 	bounds,
+	focusKey,
 	padding,
 	mapStyle,
 	overlayTileUrl,
@@ -109,15 +110,17 @@ const MapContent = ({
 		map.on(listeners);
 		return () => void map.off(listeners);
 	}, [map]);
-	useEffect(() => {
-		const corners = L.latLngBounds([south, west], [north, east]);
+	const fitCorners = useEffectEvent((corners) => {
 		map.invalidateSize();
 		map.fitBounds(corners, {
 			paddingTopLeft: [left, top],
 			paddingBottomRight: [right, bottom],
 			animate: false,
 		});
-	}, [map, south, north, west, east, top, right, bottom, left]);
+	});
+	useEffect(() => {
+		fitCorners(L.latLngBounds([south, west], [north, east]));
+	}, [map, south, north, west, east, focusKey]);
 	useEffect(() => {
 		const areTilesAvailable = getDeviceState().areTilesAvailable ?? true;
 		reportTileStatus(areTilesAvailable);

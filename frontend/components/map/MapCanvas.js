@@ -1,6 +1,6 @@
 import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { useAdapters } from "../../context/AdaptersContext";
 import { usePalette } from "../../context/PaletteContext";
@@ -16,12 +16,14 @@ const NO_ITEMS = [];
  * A map that fills its parent.
  *
  * bounds          { south, north, west, east } to show; the map moves when they change
+ * focusKey        a change moves the map back to `bounds`, after the driver has panned away
  * coveredTop      height hidden by controls; coveredBottom likewise by a sheet
  * markers         { id, position, label, element, zIndex?, onPress? }; redrawn when label changes
  * lines           { id, positions, color, width }
  * circles         { id, center, radiusMi, strokeColor, fillColor }
  * overlayTileUrl  a {z}/{x}/{y} template that is drawn over the map
- * onPress         receives a position; onBoundsChange receives the whole view's bounds
+ * onPress         receives a position; onBoundsChange receives the whole view's bounds, and
+ *                 then the bounds of the part that is not covered
  */
 export const MapCanvas = ({
 	coveredTop = 0,
@@ -31,15 +33,26 @@ export const MapCanvas = ({
 	markers = NO_ITEMS,
 	lines = NO_ITEMS,
 	circles = NO_ITEMS,
+	onBoundsChange,
 	...props
 }) => {
 	const { MapView } = useAdapters();
 	const palette = usePalette();
 	const [areTilesAvailable, setAreTilesAvailable] = useState(true);
+	const [height, setHeight] = useState(useWindowDimensions().height);
 	const themeStyle = palette.isDark ? "dark" : "light";
 
+	const handleBoundsChange = (bounds) => {
+		const degreesPerPoint = (bounds.north - bounds.south) / height;
+		onBoundsChange?.(bounds, {
+			...bounds,
+			north: bounds.north - coveredTop * degreesPerPoint,
+			south: bounds.south + coveredBottom * degreesPerPoint,
+		});
+	};
+
 	return (
-		<View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]}>
+		<View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
 			<MapView
 				mapStyle={isSatellite ? "satellite" : themeStyle}
 				padding={{
@@ -52,6 +65,7 @@ export const MapCanvas = ({
 				markers={markers}
 				lines={lines}
 				circles={circles}
+				onBoundsChange={handleBoundsChange}
 				onTileStatusChange={setAreTilesAvailable}
 				{...props}
 			/>

@@ -30,14 +30,17 @@ export const SheetContent = ({ children }) => (
 /**
  * A map under a sheet that holds `children`. `map` is MapCanvas's props, or null while loading.
  * `header` stands beside the back button, `controls` below it, and `footer` under the sheet.
+ * `floatingControl` hovers below the controls, without changing how the map is framed.
  */
 export const MapScreen = ({
 	map,
 	header,
 	controls,
+	floatingControl,
 	footer,
 	sheetFraction = 0.44,
 	sheetRef,
+	onSheetIndexChange,
 	children,
 }) => {
 	const backgroundColor = usePalette().screenBackground;
@@ -58,7 +61,7 @@ export const MapScreen = ({
 				style={styles.stage}
 				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 			>
-				{map && height > 0 && (
+				{map && height > 0 && controlsHeight > 0 && (
 					<MapCanvas
 						coveredTop={insets.top + controlsHeight}
 						coveredBottom={snapPoints[Math.min(sheetIndex, 1)]}
@@ -76,6 +79,9 @@ export const MapScreen = ({
 					<OfflineBanner style={styles.banner} />
 					{controls}
 				</Column>
+				<View style={[styles.floating, { top: insets.top + controlsHeight + GAP }]}>
+					{floatingControl}
+				</View>
 				{height > 0 && (
 					<BottomSheet
 						ref={sheetRef}
@@ -83,7 +89,10 @@ export const MapScreen = ({
 						snapPoints={snapPoints}
 						enableDynamicSizing={false}
 						animateOnMount={false}
-						onChange={setSheetIndex}
+						onChange={(index) => {
+setSheetIndex(index);
+onSheetIndexChange?.(index);
+}}
 						{...surfaceProps}
 					>
 						{children}
@@ -105,6 +114,7 @@ const styles = StyleSheet.create({
 		paddingTop: 9,
 		pointerEvents: "box-none",
 	},
+	floating: { position: "absolute", alignSelf: "center" },
 	header: { pointerEvents: "box-none" },
 	banner: { borderRadius: RADII.field },
 	content: { paddingHorizontal: GUTTER, gap: GAP },

@@ -1,5 +1,7 @@
 import { useSelector } from "react-redux";
 
+import { IconButton } from "../../components/IconButton";
+import { NearbyShortcuts } from "./NearbyShortcuts";
 import { PlanFailure } from "./PlanFailure";
 import { StopsPanel } from "./StopsPanel";
 import { TruckSelector } from "./TruckSelector";
@@ -31,7 +33,7 @@ export const TripScreen = ({ navigation }) => {
 		);
 
 	return (
-		<TabScreen title="Trip">
+		<TabScreen title="Trip" headerActions={<IconButton icon="search" label="Search the directory" onPress={() => navigation.navigate("Directory")} />}>
 			<StopsPanel stops={stops} />
 			<QueryState query={trucksQuery} placeholder={{ count: 1 }}>
 				{(trucks) => <TruckSelector trucks={trucks} selectedTruck={truck} />}
@@ -51,6 +53,7 @@ export const TripScreen = ({ navigation }) => {
 				onPress={planTrip}
 			/>
 			{isFailureCurrent && <PlanFailure error={planRoute.error} stops={stops} />}
+<NearbyShortcuts />
 		</TabScreen>
 	);
 };

@@ -1,5 +1,4 @@
 import uuid
-from collections.abc import Sequence
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
@@ -7,9 +6,8 @@ from sqlalchemy import select
 
 from haulpost.errors import NotFoundError
 from haulpost.extensions import db
-from haulpost.models.locations import LocationReportKind, LocationSource, LocationType
-from haulpost.schemas.locations import LocationDetailResponse, LocationService
-from haulpost.services.locations.offerings import OFFERINGS
+from haulpost.models.locations import LocationSource
+from haulpost.schemas.locations import LocationDetailResponse
 from haulpost.services.locations.status import load_locations
 from haulpost.services.locations.typical_parking import load_typical_parking
 from haulpost.utils.clock import get_current_time
@@ -35,24 +33,7 @@ def get_location_detail(location_id: uuid.UUID) -> LocationDetailResponse:
             "time_zone_abbreviation": now.tzname(),
             "next_change_at": get_next_change(hours, time_zone, now),
             "daily_hours": list_daily_hours(hours, time_zone, now),
-            "report_kinds": list_report_kinds(fields["type"], fields["amenities"]),
             "typical_parking": load_typical_parking([location_id]).get(location_id),
             "publishers": list(dict.fromkeys(name.partition(":")[0] for name in datasets)),
         }
     )
-
-
-def list_report_kinds(location_type: str, amenities: Sequence[str]) -> list[LocationReportKind]:
-    """What drivers can report. Open data rarely says whether a truck stop has a scale."""
-
-    def offers(service: LocationService) -> bool:
-        return OFFERINGS[service].includes(location_type, amenities)
-
-    is_accepted = {
-        LocationReportKind.PARKING: offers(LocationService.PARKING)
-        or location_type == LocationType.FUEL,
-        LocationReportKind.FUEL: offers(LocationService.FUEL),
-        LocationReportKind.SCALE: offers(LocationService.SCALES)
-        or location_type in (LocationType.TRUCK_STOP, LocationType.TRUCK_WASH),
-    }
-    return [kind for kind in LocationReportKind if is_accepted[kind]]

@@ -1,9 +1,10 @@
 """Which locations offer each service, for SQL and for loaded rows alike."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
-from haulpost.models.locations import Amenity, LocationType
+from haulpost.models.locations import Amenity, LocationReportKind, LocationType
 from haulpost.schemas.locations import LocationService
 
 
@@ -27,3 +28,20 @@ OFFERINGS = {
     LocationService.WASH: Offering((LocationType.TRUCK_WASH,), Amenity.TRUCK_WASH),
     LocationService.REPAIR: Offering((LocationType.MAINTENANCE,), Amenity.REPAIR),
 }
+
+
+@lru_cache(maxsize=4096)
+def list_report_kinds(location_type: str, *amenities: str) -> list[LocationReportKind]:
+    """What drivers can report. Open data rarely says whether a truck stop has a scale."""
+
+    def offers(service: LocationService) -> bool:
+        return OFFERINGS[service].includes(location_type, amenities)
+
+    is_accepted = {
+        LocationReportKind.PARKING: offers(LocationService.PARKING)
+        or location_type == LocationType.FUEL,
+        LocationReportKind.FUEL: offers(LocationService.FUEL),
+        LocationReportKind.SCALE: offers(LocationService.SCALES)
+        or location_type in (LocationType.TRUCK_STOP, LocationType.TRUCK_WASH),
+    }
+    return [kind for kind in LocationReportKind if is_accepted[kind]]

@@ -21,7 +21,7 @@ from haulpost.models.reports import ContentReport, ReportTargetType
 from haulpost.schemas.location_reports import LocationReportRequest, LocationReportResponse
 from haulpost.services.accounts import lock_account
 from haulpost.services.locations import get_location
-from haulpost.services.locations.detail import list_report_kinds
+from haulpost.services.locations.offerings import list_report_kinds
 from haulpost.services.points import award_points
 from haulpost.services.reports import file_report
 from haulpost.utils.clock import get_current_time
@@ -57,7 +57,7 @@ def report_problem(user: User, location_id: uuid.UUID, reason: str) -> ContentRe
 
 
 def _check_applicable(location: Location, request: LocationReportRequest) -> None:
-    if request.kind not in list_report_kinds(location.type, location.amenities):
+    if request.kind not in list_report_kinds(location.type, *location.amenities):
         message = f"kind: a location of type {location.type} takes no {request.kind} report"
         raise InvalidInputError("report_not_applicable", message, field="kind")
     if request.status == ScaleStatus.BYPASS and location.type == LocationType.TRUCK_WASH:

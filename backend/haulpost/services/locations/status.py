@@ -12,6 +12,7 @@ from typing import Any
 from sqlalchemy import text
 
 from haulpost.extensions import db
+from haulpost.services.locations.offerings import list_report_kinds
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.opening_hours import get_open_state
 
@@ -68,6 +69,7 @@ def describe_row(row: Mapping[Any, Any], now: datetime) -> dict[str, Any]:
     fields = dict(row)
     parking_at, fuel_at, scale_at = fields["parking_at"], fields["fuel_at"], fields["scale_at"]
     fields["open_state"] = get_open_state(fields["hours"], fields["time_zone"], now)
+    fields["report_kinds"] = list_report_kinds(fields["type"], *fields["amenities"])
     fields["parking"] = parking_at and {"level": fields["level"], "observed_at": parking_at}
     fields["scale"] = scale_at and {"status": fields["status"], "observed_at": scale_at}
     fields["fuel"] = fuel_at and {
