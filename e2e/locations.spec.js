@@ -81,13 +81,18 @@ test("acceptance check 10: offline queue", async ({ openApp }) => {
 });
 
 test("acceptance check 11: review limit", async ({ openApp }) => {
-	const page = await openLocation(openApp, await createRemoteLocation("Spruce Stop", -154));
+	const page = await openLocation(
+		openApp,
+		await createRemoteLocation("Spruce Stop", -154),
+	);
 	await writeReview(page, "Good coffee");
 	await findControl(page, "button", "Edit or delete your review").waitFor();
 
 	await pressButton(page, "Edit your review");
 
-	await expect(findControl(page, "textbox", "Your review (optional)")).toHaveValue("Good coffee");
+	await expect(findControl(page, "textbox", "Your review (optional)")).toHaveValue(
+		"Good coffee",
+	);
 	await expect(findControl(page, "radio", "4 stars")).toBeChecked();
 	await expect(findControl(page, "button", "Save changes")).toBeVisible();
 });
@@ -100,7 +105,9 @@ test("a misspelled search finds a stop, which joins the trip", async ({ openApp 
 	await pressButton(page, /^Ptarmigan’s Roost.*Truck stop/);
 	await pressButton(page, "Add to route");
 
-	await expect(findControl(page, "button", "Destination: Ptarmigan’s Roost")).toBeVisible();
+	await expect(
+		findControl(page, "button", "Destination: Ptarmigan’s Roost"),
+	).toBeVisible();
 });
 
 test("a moved map offers to search its area", async ({ openApp }) => {

@@ -2,7 +2,6 @@
 
 import random
 import uuid
-from collections.abc import Iterator
 from itertools import cycle
 from typing import Any
 
@@ -57,7 +56,7 @@ PARKING_SPACES = {
 TYPES_WITHOUT_PHONE = {LocationType.REST_AREA, LocationType.WEIGH_STATION, LocationType.SCALE}
 
 
-def generate_sample_locations() -> Iterator[dict[str, Any]]:
+def generate_sample_locations() -> list[dict[str, Any]]:
     """The same locations every time, evenly spread over the roads."""
     generator = random.Random(5)
     spots = [
@@ -67,9 +66,11 @@ def generate_sample_locations() -> Iterator[dict[str, Any]]:
     ]
     type_order = [item for item, (share, _) in TYPES.items() for _ in range(share)]
     generator.shuffle(type_order)
+    locations = []
     for number, location_type in zip(range(LOCATION_COUNT), cycle(type_order), strict=False):
         road, index = spots[number * len(spots) // LOCATION_COUNT]
-        yield _build_location(generator, location_type, road, index, number)
+        locations.append(_build_location(generator, location_type, road, index, number))
+    return locations
 
 
 def _build_location(

@@ -5,7 +5,8 @@ const { captureScreen } = require("../support/screenshots");
 
 const findBusyTruckStop = async (driver) => {
 	const path = "/locations?type=truck_stop&lat=39.13&lng=-88.56&limit=30";
-	for (const { id, parking, fuel, reviewCount } of (await driver.callApi("GET", path)).items) {
+	for (const { id, parking, fuel, reviewCount } of (await driver.callApi("GET", path))
+		.items) {
 		const { typicalParking } = await driver.callApi("GET", `/locations/${id}`);
 		if (parking && fuel && reviewCount > 0 && typicalParking) {
 			return id;
@@ -15,7 +16,10 @@ const findBusyTruckStop = async (driver) => {
 };
 
 test("directory", async ({ openApp }) => {
-	const page = await openApp({ driver: await createDriver(), path: "/directory?preset=fuel" });
+	const page = await openApp({
+		driver: await createDriver(),
+		path: "/directory?preset=fuel",
+	});
 	await captureScreen(page, "directory-fuel");
 	await findControl(page, "checkbox", "Parking").click();
 	await captureScreen(page, "directory-parking");
@@ -36,7 +40,10 @@ test("directory", async ({ openApp }) => {
 
 test("location", async ({ openApp }) => {
 	const driver = await createDriver();
-	const page = await openApp({ driver, path: `/locations/${await findBusyTruckStop(driver)}` });
+	const page = await openApp({
+		driver,
+		path: `/locations/${await findBusyTruckStop(driver)}`,
+	});
 	await captureScreen(page, "location");
 	await pressButton(page, "Satellite view");
 	await captureScreen(page, "location-satellite");
@@ -63,6 +70,9 @@ test("location with a long name and few facts", async ({ openApp }) => {
 		lat: 35.5,
 		lng: -115.4,
 	});
-	const page = await openApp({ driver: await createDriver(), path: `/locations/${location.id}` });
+	const page = await openApp({
+		driver: await createDriver(),
+		path: `/locations/${location.id}`,
+	});
 	await captureScreen(page, "location-sparse");
 });

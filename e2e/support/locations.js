@@ -7,7 +7,10 @@ const createLocation = (columns) => callApi("POST", "/dev/locations", { body: co
 const reportAsOtherDriver = async (location, report, minutesAgo = 0) => {
 	const observedAt = new Date(Date.now() - minutesAgo * 60_000).toISOString();
 	const driver = await createDriver();
-	await driver.callApi("POST", `/locations/${location.id}/reports`, { ...report, observedAt });
+	await driver.callApi("POST", `/locations/${location.id}/reports`, {
+		...report,
+		observedAt,
+	});
 };
 
 module.exports = { createLocation, reportAsOtherDriver };

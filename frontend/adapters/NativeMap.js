@@ -70,7 +70,10 @@ export const NativeMap = ({
 
 	// A change of the padding alone must not undo the driver's panning.
 	const fitCorners = useEffectEvent((corners) =>
-		mapRef.current.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive }),
+		mapRef.current.fitToCoordinates(corners, {
+			edgePadding: padding,
+			animated: isInteractive,
+		}),
 	);
 	useEffect(() => {
 		if (isReady && hasLayout) {

@@ -23,7 +23,12 @@ const LocationSearch = ({ title, filters, onSelect, onClose }) => {
 	const header = (
 		<HeaderBar>
 			<BackButton onPress={onClose} />
-			<SearchField isFlexible placeholder="Stop, brand or town" value={text} onChange={setText} />
+			<SearchField
+				isFlexible
+				placeholder="Stop, brand or town"
+				value={text}
+				onChange={setText}
+			/>
 		</HeaderBar>
 	);
 	return (

@@ -36,9 +36,14 @@ const listTags = (location, { parking, fuel, scale }, now) => {
 	return [
 		parking ? createParkingTag(parking, now) : hasParking && { label: "Parking unknown" },
 		scale && createScaleTag(location, scale, now),
-		!scale && !showsHours && REPORTED_TYPES.includes(location.type) && { label: "Status unknown" },
-		showsHours && location.openState === "closed" && { label: "Closed now", tone: "error" },
-		showsHours && location.openState === "open" && !hasParking && { label: "Open now", tone: "success" },
+		!scale &&
+			!showsHours &&
+			REPORTED_TYPES.includes(location.type) && { label: "Status unknown" },
+		showsHours &&
+			location.openState === "closed" && { label: "Closed now", tone: "error" },
+		showsHours &&
+			location.openState === "open" &&
+			!hasParking && { label: "Open now", tone: "success" },
 		fuel?.isStale && { label: "Stale price" },
 		location.amenities.includes("apu_service") && { label: "APU service" },
 	].filter(Boolean);
@@ -72,7 +77,10 @@ export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
 						</Column>
 						{fuel && (
 							<Column gap={0} style={styles.price}>
-								<AppText variant="smallFigure" tone={fuel.isStale ? "neutral" : undefined}>
+								<AppText
+									variant="smallFigure"
+									tone={fuel.isStale ? "neutral" : undefined}
+								>
 									{formatPrice(fuel.dieselPerGal)}
 								</AppText>
 								<AppText variant="secondary">{formatAge(fuel.observedAt, now)}</AppText>

@@ -54,7 +54,9 @@ export const useBrandsQuery = () =>
 const findListedLocation = (queryClient, locationId) =>
 	[queryKeys.locations.lists, queryKeys.trips.part("corridor")]
 		.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
-		.flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? data?.locations ?? [])
+		.flatMap(
+			([, data]) => data?.pages?.flatMap((page) => page.items) ?? data?.locations ?? [],
+		)
 		.find(({ id }) => id === locationId);
 
 /** Until the detail has loaded, `data` is the location's row from a list, if one has it. */
@@ -112,7 +114,10 @@ export const locationReportWrite = defineQueuedWrite({
 				? { ...location, [report.kind]: report }
 				: undefined;
 		});
-		invalidateKeys(queryClient, [queryKeys.locations.all, queryKeys.trips.part("corridor")]);
+		invalidateKeys(queryClient, [
+			queryKeys.locations.all,
+			queryKeys.trips.part("corridor"),
+		]);
 	},
 });
 

@@ -2,7 +2,8 @@
 // is read from the text and the phone's own zone plays no part.
 import { format, parseISO } from "date-fns";
 
-const parseWallClock = (timeWithOffset) => parseISO(`${timeWithOffset.slice(0, 10)}T12:00`);
+const parseWallClock = (timeWithOffset) =>
+	parseISO(`${timeWithOffset.slice(0, 10)}T12:00`);
 
 /** "5 PM" for 17, and "5:30 PM" with minutes. */
 export const formatHour = (hour, minutes) =>

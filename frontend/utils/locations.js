@@ -5,8 +5,18 @@ export const LOCATION_TYPES = {
 	fuel: { label: "Fuel", icon: "gas-station", tone: "success", fill: "green" },
 	rest_area: { label: "Rest area", icon: "pine-tree", tone: "success", fill: "teal" },
 	parking: { label: "Parking lot", icon: "parking", tone: "info", fill: "blue" },
-	scale: { label: "Certified scale", icon: "scale-balance", tone: "warning", fill: "amber" },
-	weigh_station: { label: "Weigh station", icon: "weight", tone: "warning", fill: "amber" },
+	scale: {
+		label: "Certified scale",
+		icon: "scale-balance",
+		tone: "warning",
+		fill: "amber",
+	},
+	weigh_station: {
+		label: "Weigh station",
+		icon: "weight",
+		tone: "warning",
+		fill: "amber",
+	},
 	truck_wash: { label: "Truck wash", icon: "car-wash", tone: "info", fill: "teal" },
 	maintenance: { label: "Repair shop", icon: "construct", tone: "error", fill: "red" },
 	roadside: { label: "Roadside help", icon: "tow-truck", tone: "error", fill: "red" },
@@ -93,7 +103,8 @@ export const getLiveStatus = (location, now) => {
 };
 
 /** A truck wash takes the same reports as a scale. */
-export const getScaleNoun = (location) => (location.type === "truck_wash" ? "Wash" : "Scale");
+export const getScaleNoun = (location) =>
+	location.type === "truck_wash" ? "Wash" : "Scale";
 
 /** "$3.89", and "$3.899" when the pump shows tenths of a cent. */
 export const formatPrice = (dollars) => `$${dollars.toFixed(3).replace(/0$/, "")}`;

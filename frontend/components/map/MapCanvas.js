@@ -52,7 +52,10 @@ export const MapCanvas = ({
 	};
 
 	return (
-		<View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+		<View
+			style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]}
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+		>
 			<MapView
 				mapStyle={isSatellite ? "satellite" : themeStyle}
 				padding={{

@@ -90,9 +90,9 @@ export const MapScreen = ({
 						enableDynamicSizing={false}
 						animateOnMount={false}
 						onChange={(index) => {
-setSheetIndex(index);
-onSheetIndexChange?.(index);
-}}
+							setSheetIndex(index);
+							onSheetIndexChange?.(index);
+						}}
 						{...surfaceProps}
 					>
 						{children}

@@ -29,7 +29,10 @@ const listStatusPins = (location, isCheapest, now) => {
 };
 
 /** The pin shows the live value of the first of `services` that has one, or else the type. */
-export const createLocationMarker = (location, { services, isCheapest, now, onPress }) => {
+export const createLocationMarker = (
+	location,
+	{ services, isCheapest, now, onPress },
+) => {
 	const { icon, fill } = LOCATION_TYPES[location.type];
 	const statusPins = listStatusPins(location, isCheapest, now);
 	const pin = services.map((service) => statusPins[service]).find(Boolean);

@@ -14,7 +14,11 @@ export const DirectoryChips = ({ filters, firstService, onChange }) => {
 			icon={SERVICES[service].icon}
 			isSelected={filters.service === service}
 			onPress={() =>
-				onChange({ ...filters, type: [], service: filters.service === service ? null : service })
+				onChange({
+					...filters,
+					type: [],
+					service: filters.service === service ? null : service,
+				})
 			}
 		/>
 	));

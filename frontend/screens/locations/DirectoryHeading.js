@@ -37,7 +37,9 @@ export const DirectoryHeading = ({
 }) => {
 	const [isSortOpen, setIsSortOpen] = useState(false);
 	const count = query.data?.length;
-	const countText = query.hasNextPage ? `${count}+ places` : formatCount(count ?? 0, "place");
+	const countText = query.hasNextPage
+		? `${count}+ places`
+		: formatCount(count ?? 0, "place");
 	return (
 		<Row gap={8}>
 			<Column gap={0} isFlexible>
@@ -56,12 +58,14 @@ export const DirectoryHeading = ({
 					</AppText>
 				</Touchable>
 			</Column>
-			{onSortChange && <Chip
-				role="button"
-				icon="swap-vertical"
-				label={SORTS[sort].label}
-				onPress={() => setIsSortOpen(true)}
-			/>}
+			{onSortChange && (
+				<Chip
+					role="button"
+					icon="swap-vertical"
+					label={SORTS[sort].label}
+					onPress={() => setIsSortOpen(true)}
+				/>
+			)}
 			<IconButton
 				icon={isExpanded ? "map-outline" : "list"}
 				label={isExpanded ? "Show the map" : "Show the whole list"}

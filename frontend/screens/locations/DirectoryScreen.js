@@ -74,7 +74,13 @@ const Directory = ({ navigation, preset, place }) => {
 	// A name is searched everywhere, and an area's radius limits only a sorted list.
 	const listSort = search.q ? "distance" : sort;
 	const radiusMi = listSort === "distance" ? null : center.radiusMi;
-	const query = useLocationsQuery({ ...search, sort: listSort, lat: center.lat, lng: center.lng, radiusMi });
+	const query = useLocationsQuery({
+		...search,
+		sort: listSort,
+		lat: center.lat,
+		lng: center.lng,
+		radiusMi,
+	});
 
 	const openLocation = ({ id }) => navigation.navigate("Location", { locationId: id });
 	const { map, searchVisibleArea, releaseView } = useDirectoryMap({
@@ -134,8 +140,14 @@ const Directory = ({ navigation, preset, place }) => {
 			<MapScreen
 				map={map}
 				header={header}
-				controls={<DirectoryChips filters={filters} firstService={preset} onChange={changeFilters} />}
-floatingControl={searchAreaButton}
+				controls={
+					<DirectoryChips
+						filters={filters}
+						firstService={preset}
+						onChange={changeFilters}
+					/>
+				}
+				floatingControl={searchAreaButton}
 				sheetFraction={0.48}
 				sheetRef={sheetRef}
 				onSheetIndexChange={setSheetIndex}
@@ -152,7 +164,9 @@ floatingControl={searchAreaButton}
 								onSortChange={search.q ? null : setSort}
 								onCenterPress={() => setOpenModal("center")}
 								onExpandPress={() =>
-									sheetRef.current.snapToIndex(isExpanded ? HALF_OPEN_INDEX : EXPANDED_INDEX)
+									sheetRef.current.snapToIndex(
+										isExpanded ? HALF_OPEN_INDEX : EXPANDED_INDEX,
+									)
 								}
 							/>
 							<CitySuggestion text={search.q} onSelect={chooseCenter} />

@@ -18,7 +18,8 @@ const FilterForm = ({ filters, onChange, onClose }) => {
 	const bindField = (name) => ({
 		value: filters[name],
 		// A second tap on a single choice clears it.
-		onChange: (value) => onChange({ ...filters, [name]: value === filters[name] ? null : value }),
+		onChange: (value) =>
+			onChange({ ...filters, [name]: value === filters[name] ? null : value }),
 	});
 	const footer = (
 		<Row>

@@ -28,7 +28,9 @@ const HoursRow = ({ location: { hours, dailyHours = [], timeZoneAbbreviation } }
 
 export const LocationFacts = ({ location, onCall, onProblemPress }) => {
 	const { address, phone, hours, parkingSpaces, truckMakes } = location;
-	const amenities = Object.keys(AMENITIES).filter((name) => location.amenities.includes(name));
+	const amenities = Object.keys(AMENITIES).filter((name) =>
+		location.amenities.includes(name),
+	);
 	return (
 		<>
 			{amenities.length > 0 && (

@@ -55,7 +55,9 @@ const createMap = (location) => {
 };
 
 const describeForSharing = ({ id, name, address, lat, lng }) =>
-	[name, address, `${lat}, ${lng}`, createURL(`/locations/${id}`)].filter(Boolean).join("\n");
+	[name, address, `${lat}, ${lng}`, createURL(`/locations/${id}`)]
+		.filter(Boolean)
+		.join("\n");
 
 const useAddToRoute = () => {
 	const dispatch = useDispatch();
@@ -94,7 +96,11 @@ const LocationDetail = ({ navigation, location }) => {
 	const callLocation = () => Linking.openURL(`tel:${location.phone}`);
 	const getReviewAction = (review) =>
 		review.isOwn
-			? { icon: "create-outline", label: "Edit or delete your review", onPress: openReviewForm }
+			? {
+					icon: "create-outline",
+					label: "Edit or delete your review",
+					onPress: openReviewForm,
+				}
 			: {
 					icon: "flag-outline",
 					label: "Report this review",
@@ -107,7 +113,11 @@ const LocationDetail = ({ navigation, location }) => {
 	const header = (
 		<>
 			<View style={styles.spacer} />
-			<IconButton icon="earth" label="Satellite view" onPress={() => setOpenSheet("satellite")} />
+			<IconButton
+				icon="earth"
+				label="Satellite view"
+				onPress={() => setOpenSheet("satellite")}
+			/>
 			<IconButton
 				icon="share-outline"
 				label="Share"
@@ -126,19 +136,36 @@ const LocationDetail = ({ navigation, location }) => {
 					style={styles.call}
 				/>
 			)}
-			<Button label="Report" variant="secondary" onPress={() => openReports(location.reportKinds)} />
-			<Button label="Add to route" icon="add" isFlexible onPress={() => addToRoute(location)} />
+			<Button
+				label="Report"
+				variant="secondary"
+				onPress={() => openReports(location.reportKinds)}
+			/>
+			<Button
+				label="Add to route"
+				icon="add"
+				isFlexible
+				onPress={() => addToRoute(location)}
+			/>
 		</Row>
 	);
 
 	return (
 		<>
-			<MapScreen map={createMap(location)} header={header} footer={footer} sheetFraction={0.76}>
+			<MapScreen
+				map={createMap(location)}
+				header={header}
+				footer={footer}
+				sheetFraction={0.76}
+			>
 				<SheetList
 					query={reviewsQuery}
 					header={
 						<>
-							<LocationOverview location={location} onReportPress={(kind) => openReports([kind])} />
+							<LocationOverview
+								location={location}
+								onReportPress={(kind) => openReports([kind])}
+							/>
 							<LocationFacts
 								location={location}
 								onCall={callLocation}
@@ -152,13 +179,20 @@ const LocationDetail = ({ navigation, location }) => {
 								}}
 							/>
 							{queuedReviews.map((item) => (
-								<ReviewPanel key={item.id} review={{ ...item, ...item.payload, author: account }}>
+								<ReviewPanel
+									key={item.id}
+									review={{ ...item, ...item.payload, author: account }}
+								>
 									<QueuedWriteStatus item={item} />
 								</ReviewPanel>
 							))}
 						</>
 					}
-					footer={<AppText variant="secondary">{formatCredits(location.publishers ?? [])}</AppText>}
+					footer={
+						<AppText variant="secondary">
+							{formatCredits(location.publishers ?? [])}
+						</AppText>
+					}
 					placeholder={{ count: 1 }}
 					offlineMessage="Reviews will load when you have signal again."
 					empty={
@@ -169,13 +203,24 @@ const LocationDetail = ({ navigation, location }) => {
 							message: "Been here? Tell the next driver what to expect.",
 						}
 					}
-					renderItem={({ item }) => <ReviewPanel review={item} action={getReviewAction(item)} />}
+					renderItem={({ item }) => (
+						<ReviewPanel review={item} action={getReviewAction(item)} />
+					)}
 				/>
 			</MapScreen>
-			<ModalSheet title="Tell other drivers" isOpen={openSheet === "status"} onClose={closeSheet}>
+			<ModalSheet
+				title="Tell other drivers"
+				isOpen={openSheet === "status"}
+				onClose={closeSheet}
+			>
 				<Column gap={18}>
 					{reportKinds.map((kind) => (
-						<ReportControl key={kind} location={location} kind={kind} onSent={closeSheet} />
+						<ReportControl
+							key={kind}
+							location={location}
+							kind={kind}
+							onSent={closeSheet}
+						/>
 					))}
 				</Column>
 			</ModalSheet>

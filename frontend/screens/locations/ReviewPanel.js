@@ -36,7 +36,10 @@ export const ReviewPanel = ({ review, action, children }) => {
 			</Row>
 			{review.text !== "" && <AppText>{review.text}</AppText>}
 			{review.hidden && (
-				<Notice tone="warning" message="A moderator removed this review. Only you see it." />
+				<Notice
+					tone="warning"
+					message="A moderator removed this review. Only you see it."
+				/>
 			)}
 			{children}
 		</Panel>

@@ -24,7 +24,10 @@ import { createTextRules } from "../../utils/validation";
 const ReviewForm = ({ navigation, location, savedReview }) => {
 	const latestReview = useQueuedReviews(location.id).at(-1)?.payload ?? savedReview;
 	const form = useForm({
-		defaultValues: { rating: latestReview?.rating ?? null, text: latestReview?.text ?? "" },
+		defaultValues: {
+			rating: latestReview?.rating ?? null,
+			text: latestReview?.text ?? "",
+		},
 	});
 	const allowLeaving = useDiscardGuard(form.formState.isDirty);
 	const enqueueReview = useEnqueueWrite(reviewWrite);

@@ -8,7 +8,14 @@ import { usePalette } from "../../context/PaletteContext";
 import { formatCount } from "../../utils/format";
 
 const RATINGS = [1, 2, 3, 4, 5];
-const RATING_WORDS = ["Tap a star", "Avoid it", "Not great", "It’ll do", "Good", "Worth the stop"];
+const RATING_WORDS = [
+	"Tap a star",
+	"Avoid it",
+	"Not great",
+	"It’ll do",
+	"Good",
+	"Worth the stop",
+];
 
 const Star = ({ isFilled, size }) => (
 	<Icon name={isFilled ? "star" : "star-outline"} size={size} color={usePalette().star} />

@@ -25,7 +25,11 @@ const describeTiles = (location, now) => {
 			label: fuel && formatPrice(fuel.dieselPerGal),
 			tone: fuel?.isStale === false ? "success" : undefined,
 		},
-		scale: { title: getScaleNoun(location), report: scale, ...SCALE_STATUSES[scale?.status] },
+		scale: {
+			title: getScaleNoun(location),
+			report: scale,
+			...SCALE_STATUSES[scale?.status],
+		},
 	};
 };
 

@@ -16,7 +16,9 @@ const AXIS_LABELS = ["12 AM", "6 AM", "Noon", "6 PM"];
 
 /** Lots fill overnight, so the day is read from noon to noon. */
 const summarizeHours = (hours) => {
-	const levels = [...hours.slice(NOON), ...hours.slice(0, NOON)].map((hour) => hour?.level);
+	const levels = [...hours.slice(NOON), ...hours.slice(0, NOON)].map(
+		(hour) => hour?.level,
+	);
 	for (const [level, phrase] of [
 		["full", "Usually fills by"],
 		["few", "Usually tight by"],
@@ -31,7 +33,9 @@ const summarizeHours = (hours) => {
 export const TypicalParkingChart = ({ location }) => {
 	const palette = usePalette();
 	const { hours, reportCount } = location.typicalParking;
-	const localHour = new Date(useCurrentTime() + location.utcOffsetMin * 60_000).getUTCHours();
+	const localHour = new Date(
+		useCurrentTime() + location.utcOffsetMin * 60_000,
+	).getUTCHours();
 	const currentPhrase = PARKING_LEVELS[hours[localHour]?.level]?.phrase.toLowerCase();
 	return (
 		<Panel style={styles.panel}>

@@ -43,11 +43,21 @@ const describeArea = (bounds) => ({
  * The directory's map frames the first results until the driver takes over, and its markers follow
  * the view. `searchVisibleArea` is present once the view has left the area of the list.
  */
-export const useDirectoryMap = ({ center, position, search, results, onOpen, onSearchArea }) => {
+export const useDirectoryMap = ({
+	center,
+	position,
+	search,
+	results,
+	onOpen,
+	onSearchArea,
+}) => {
 	const now = useCurrentTime();
 	const [view, setView] = useState(null);
 	const [heldBounds, setHeldBounds] = useState(null);
-	const markersQuery = useLocationMarkersQuery(search, useDebouncedValue(view?.bounds, 150));
+	const markersQuery = useLocationMarkersQuery(
+		search,
+		useDebouncedValue(view?.bounds, 150),
+	);
 	const { locations = [], clusters = [] } = markersQuery.data ?? {};
 
 	const resultBounds = computeBounds([
@@ -57,7 +67,8 @@ export const useDirectoryMap = ({ center, position, search, results, onOpen, onS
 	const bounds = heldBounds ?? resultBounds;
 	const listCenter = center.kind === "area" ? center : computeCenter(resultBounds);
 	const isMoved =
-		view && computeDistanceMi(view.area, listCenter) > view.area.radiusMi * MOVED_FRACTION;
+		view &&
+		computeDistanceMi(view.area, listCenter) > view.area.radiusMi * MOVED_FRACTION;
 
 	const searchArea = (area) => {
 		setHeldBounds(bounds);

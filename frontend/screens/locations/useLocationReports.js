@@ -11,7 +11,9 @@ export const useLocationReports = (location) => {
 	const now = useCurrentTime();
 	const enqueueReport = useEnqueueWrite(locationReportWrite);
 	const [storedReports, saveReports] = usePreference("recentLocationReports", []);
-	const recentReports = storedReports.filter(({ time }) => time + REPORT_INTERVAL_MS > now);
+	const recentReports = storedReports.filter(
+		({ time }) => time + REPORT_INTERVAL_MS > now,
+	);
 
 	return {
 		sendReport: (report) => {

@@ -1,11 +1,11 @@
 import { useSelector } from "react-redux";
 
-import { IconButton } from "../../components/IconButton";
 import { NearbyShortcuts } from "./NearbyShortcuts";
 import { PlanFailure } from "./PlanFailure";
 import { StopsPanel } from "./StopsPanel";
 import { TruckSelector } from "./TruckSelector";
 import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { TabScreen } from "../../components/TabScreen";
@@ -33,7 +33,16 @@ export const TripScreen = ({ navigation }) => {
 		);
 
 	return (
-		<TabScreen title="Trip" headerActions={<IconButton icon="search" label="Search the directory" onPress={() => navigation.navigate("Directory")} />}>
+		<TabScreen
+			title="Trip"
+			headerActions={
+				<IconButton
+					icon="search"
+					label="Search the directory"
+					onPress={() => navigation.navigate("Directory")}
+				/>
+			}
+		>
 			<StopsPanel stops={stops} />
 			<QueryState query={trucksQuery} placeholder={{ count: 1 }}>
 				{(trucks) => <TruckSelector trucks={trucks} selectedTruck={truck} />}
@@ -53,7 +62,7 @@ export const TripScreen = ({ navigation }) => {
 				onPress={planTrip}
 			/>
 			{isFailureCurrent && <PlanFailure error={planRoute.error} stops={stops} />}
-<NearbyShortcuts />
+			<NearbyShortcuts />
 		</TabScreen>
 	);
 };
