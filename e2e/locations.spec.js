@@ -112,7 +112,7 @@ test("a misspelled search finds a stop, which joins the trip", async ({ openApp 
 
 test("a moved map offers to search its area", async ({ openApp }) => {
 	const page = await openApp({ driver: await createDriver(), path: "/directory" });
-	await findText(page, "20+ places").waitFor();
+	await findText(page, /\d+\+ places/).waitFor();
 
 	await page.mouse.move(30, 170);
 	await page.mouse.down();

@@ -34,7 +34,7 @@ def search_locations(query_data: LocationSearchQuery) -> LocationPage:
 @blueprint.input(LocationMapQuery, location="query")
 @blueprint.output(LocationMapResponse)
 def list_location_markers(query_data: LocationMapQuery) -> LocationMapResponse:
-    """The matches inside the bounds, as at most 64 locations and clusters."""
+    """The matches inside the bounds, as at most 136 locations and clusters."""
     return clusters.load_markers(query_data)
 
 

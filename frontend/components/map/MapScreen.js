@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "../../context/PaletteContext";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { GAP, GUTTER, RADII } from "../../theme/metrics";
 import { ActionBar } from "../ActionBar";
 import { BackButton } from "../BackButton";
@@ -12,7 +13,8 @@ import { OfflineBanner } from "../OfflineBanner";
 import { Column, Row } from "../Stacks";
 import { MapCanvas } from "./MapCanvas";
 
-const HEADER_HEIGHT = 62;
+const HEADER_HEIGHT = 68;
+const OFFLINE_BANNER_HEIGHT = 44;
 const COLLAPSED_SHEET_HEIGHT = 96;
 
 /** The scrolling content of a MapScreen's sheet, where that is not a list. */
@@ -50,9 +52,11 @@ export const MapScreen = ({
 	const [controlsHeight, setControlsHeight] = useState(0);
 	const [sheetIndex, setSheetIndex] = useState(1);
 	const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (footer ? 0 : insets.bottom);
+	const topClearance =
+		insets.top + HEADER_HEIGHT + (useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT);
 	const snapPoints = useMemo(
-		() => [collapsedHeight, height * sheetFraction, height - insets.top - HEADER_HEIGHT],
-		[collapsedHeight, height, sheetFraction, insets.top],
+		() => [collapsedHeight, height * sheetFraction, height - topClearance],
+		[collapsedHeight, height, sheetFraction, topClearance],
 	);
 
 	return (

@@ -1,6 +1,6 @@
 import { createURL } from "expo-linking";
 import { useState } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { LocationFacts } from "./LocationFacts";
@@ -23,6 +23,7 @@ import { Screen } from "../../components/Screen";
 import { SectionLabel } from "../../components/SectionLabel";
 import { useSnackbar } from "../../components/Snackbar";
 import { Column, Row } from "../../components/Stacks";
+import { useCallPhone } from "../../hooks/useCallPhone";
 import { useOpenPlanner } from "../../hooks/useRouteTo";
 import { useShareText } from "../../hooks/useShareText";
 import { useAccount } from "../../queries/accounts";
@@ -81,6 +82,7 @@ const LocationDetail = ({ navigation, location }) => {
 	const reviewsQuery = useReviewsQuery(location.id);
 	const queuedReviews = useQueuedReviews(location.id);
 	const addToRoute = useAddToRoute();
+	const callPhone = useCallPhone();
 	const shareText = useShareText();
 	const [openSheet, setOpenSheet] = useState(null);
 	const [reportKinds, setReportKinds] = useState([]);
@@ -93,7 +95,7 @@ const LocationDetail = ({ navigation, location }) => {
 		setOpenSheet(kinds.length > 0 ? "status" : "problem");
 	};
 	const openReviewForm = () => navigation.navigate("Review", { locationId: location.id });
-	const callLocation = () => Linking.openURL(`tel:${location.phone}`);
+	const callLocation = () => callPhone(location.phone);
 	const getReviewAction = (review) =>
 		review.isOwn
 			? {

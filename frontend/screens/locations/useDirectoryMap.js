@@ -83,10 +83,15 @@ export const useDirectoryMap = ({
 		}
 	};
 
-	const cheapest = findCheapest(locations, now);
+	// The best result keeps its own pin, even where it lies inside a cluster.
+	const pinnedLocations = [
+		...results.slice(0, 1),
+		...locations.filter(({ id }) => id !== results[0]?.id),
+	];
+	const cheapest = findCheapest(pinnedLocations, now);
 	const services = search.service ? [search.service] : ["fuel", "parking", "scales"];
 	const markers = [
-		...locations.map((location) =>
+		...pinnedLocations.map((location) =>
 			createLocationMarker(location, {
 				services,
 				isCheapest: location === cheapest,

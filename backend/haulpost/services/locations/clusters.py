@@ -8,16 +8,16 @@ from haulpost.services.locations.status import load_locations
 from haulpost.utils.clock import get_current_time
 
 # A view spans at most this many whole cells each way, and one more that it cuts.
-CELLS_PER_SIDE = 7
-MAX_MARKER_COUNT = (CELLS_PER_SIDE + 1) ** 2
+ROW_COUNT, COLUMN_COUNT = 16, 7
+MAX_MARKER_COUNT = (ROW_COUNT + 1) * (COLUMN_COUNT + 1)
 
 
 def load_markers(query: LocationMapQuery) -> LocationMapResponse:
     """A grid cell with one location gives that location, and any other a cluster."""
     parameters = {
         **query.model_dump(include={"south", "west", "north", "east"}),
-        "cell_height": _compute_cell_size(query.north - query.south),
-        "cell_width": _compute_cell_size(query.east - query.west),
+        "cell_height": _compute_cell_size((query.north - query.south) / ROW_COUNT),
+        "cell_width": _compute_cell_size((query.east - query.west) / COLUMN_COUNT),
     }
     cells = load_filtered_rows(query, _build_statement, parameters, get_current_time())
     return LocationMapResponse.model_validate(
@@ -32,9 +32,9 @@ def load_markers(query: LocationMapQuery) -> LocationMapResponse:
     )
 
 
-def _compute_cell_size(span_degrees: float) -> float:
+def _compute_cell_size(min_degrees: float) -> float:
     """Sizes come in fixed steps, so that clusters stay where they are while the map pans."""
-    return float(2 ** (math.ceil(2 * math.log2(max(span_degrees, 1e-6) / CELLS_PER_SIDE)) / 2))
+    return float(2 ** (math.ceil(2 * math.log2(max(min_degrees, 1e-7))) / 2))
 
 
 def _build_statement(filter_condition: str) -> str:
