@@ -47,7 +47,9 @@ module.exports = defineConfig({
 			...SERVER_OPTIONS,
 		},
 		{
-			command: `npm run export --workspace dev/preview && npx sirv dev/preview/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+			command:
+				"npm run export --workspace dev/preview && npx sirv dev/preview/dist --single --quiet",
+			env: { HOST: "127.0.0.1", PORT: String(PREVIEW_PORT) },
 			url: PREVIEW_URL,
 			...SERVER_OPTIONS,
 		},
