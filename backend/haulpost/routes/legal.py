@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
 from haulpost.middleware.authentication import get_current_user
+from haulpost.middleware.idempotency import accept_idempotency_key
 from haulpost.middleware.rate_limits import limiter
 from haulpost.models.legal import LegalInquiry
 from haulpost.schemas.common import PageQuery
@@ -32,6 +33,7 @@ def list_legal_inquiries(query_data: PageQuery) -> LegalInquiryPage:
 
 
 @blueprint.post("/legal-requests")
+@accept_idempotency_key
 @limiter.limit("10 per hour", deduct_when=lambda response: response.status_code == 201)
 @blueprint.input(LegalInquiryRequest)
 @blueprint.output(LegalInquiryResponse, status_code=201)

@@ -1,1 +1,7 @@
-export const jobScreens = [];
+import { JobScreen } from "./JobScreen";
+import { JobsScreen } from "./JobsScreen";
+
+export const jobScreens = [
+	{ name: "Jobs", component: JobsScreen, path: "jobs" },
+	{ name: "Job", component: JobScreen, path: "jobs/:jobId" },
+];

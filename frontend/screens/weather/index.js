@@ -1,1 +1,5 @@
-export const weatherScreens = [];
+import { WeatherScreen } from "./WeatherScreen";
+
+export const weatherScreens = [
+	{ name: "Weather", component: WeatherScreen, path: "weather" },
+];

@@ -1,0 +1,42 @@
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+
+import { useInvalidatingMutation } from "./mutations";
+import { usePagedQuery } from "./paging";
+import { queryKeys } from "./queryKeys";
+import { httpClient } from "../services/httpClient";
+import { roundPosition } from "../utils/positions";
+
+const DELIVERY_POLL_INTERVAL_MS = 3_000;
+
+const hasQueuedRequest = (query) =>
+	query.state.data?.pages[0].items.some(({ status }) => status === "queued");
+
+/** Nearest first, or by name without a `place`. */
+export const useLegalProvidersQuery = (place) =>
+	usePagedQuery({
+		queryKey: queryKeys.locations.part("legal", roundPosition(place)),
+		path: "/legal-providers",
+		params: roundPosition(place),
+	});
+
+export const useLegalRequestsQuery = () =>
+	usePagedQuery({
+		queryKey: queryKeys.legal.list(),
+		path: "/legal-requests",
+		refetchInterval: (query) => hasQueuedRequest(query) && DELIVERY_POLL_INTERVAL_MS,
+	});
+
+/** The same request keeps its key, so another attempt after a lost response sends one email. */
+export const useSendLegalRequestMutation = () => {
+	const keysByBody = useRef({});
+	return useInvalidatingMutation(
+		(request) => {
+			const key = (keysByBody.current[JSON.stringify(request)] ??= randomUUID());
+			return httpClient.post("/legal-requests", request, {
+				headers: { "Idempotency-Key": key },
+			});
+		},
+		[queryKeys.legal.all],
+	);
+};

@@ -1,0 +1,58 @@
+import { AppText } from "../../components/AppText";
+import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
+import { Panel } from "../../components/Panel";
+import { Column, Row } from "../../components/Stacks";
+import { useAdapters } from "../../context/AdaptersContext";
+import { useDriverPlace } from "../../hooks/useDriverPlace";
+import { useShareText } from "../../hooks/useShareText";
+import { usePlaceLabel } from "../../queries/weather";
+import { spellOutPosition } from "../../utils/positions";
+
+/** Only the phone's own position is read out: a typed city would send help to its center. */
+export const PositionPanel = () => {
+	const { systemSettings } = useAdapters();
+	const shareText = useShareText();
+	const { position, place, status, requestPosition } = useDriverPlace();
+	const town = usePlaceLabel(place);
+
+	if (!position) {
+		return (
+			<Notice
+				tone="warning"
+				icon="location"
+				message={`Distances are from ${town}. Give the dispatcher your highway, direction and mile marker.`}
+				action={{
+					label: "Use my exact position",
+					onPress: status === "denied" ? systemSettings.open : requestPosition,
+				}}
+			/>
+		);
+	}
+
+	const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
+	const sharePosition = () =>
+		shareText(`My truck is at ${coordinates}${town ? `, near ${town}` : ""}.`);
+
+	return (
+		<Panel>
+			<Row gap={8}>
+				<Column gap={2} isFlexible>
+					<AppText variant="label">Tell the dispatcher</AppText>
+					<AppText selectable variant="figure">
+						{spellOutPosition(position).join("\n")}
+					</AppText>
+				</Column>
+				<IconButton icon="refresh" label="Update my position" onPress={requestPosition} />
+				<IconButton
+					icon="share-outline"
+					label="Share my position"
+					onPress={sharePosition}
+				/>
+			</Row>
+			<AppText tone="neutral">
+				{town && `Near ${town}. `}Add your highway, direction and mile marker.
+			</AppText>
+		</Panel>
+	);
+};

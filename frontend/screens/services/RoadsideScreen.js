@@ -1,0 +1,84 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+
+import { PositionPanel } from "./PositionPanel";
+import { PROVIDER_FILTER_LABELS, PROVIDER_FILTERS } from "./providerFilters";
+import { Chip, ChipBar } from "../../components/Chip";
+import { Notice } from "../../components/Notice";
+import { PagedList } from "../../components/PagedList";
+import { PlaceGate } from "../../components/PlaceGate";
+import { ProviderPanel } from "../../components/ProviderPanel";
+import { Screen } from "../../components/Screen";
+import { useDriverPlace } from "../../hooks/useDriverPlace";
+import { queryKeys } from "../../queries/queryKeys";
+import { useNearestLocationsQuery } from "../../queries/roadside";
+import { listOptions } from "../../utils/options";
+
+const POSITION_INTERVAL_MS = 20_000;
+
+const renderProvider = ({ item }) => (
+	<ProviderPanel provider={item} icon="build" tone="error" />
+);
+
+const EmergencyNotice = () => (
+	<Notice
+		tone="error"
+		icon="warning"
+		message="Hurt or blocking a lane? Call 911 first."
+	/>
+);
+
+const ProviderList = ({ place }) => {
+	const [kind, setKind] = useState("roadside");
+	return (
+		<PagedList
+			query={useNearestLocationsQuery(place, PROVIDER_FILTERS[kind])}
+			renderItem={renderProvider}
+			header={
+				<>
+					<EmergencyNotice />
+					<PositionPanel />
+					<ChipBar>
+						{listOptions(PROVIDER_FILTER_LABELS).map(({ value, label }) => (
+							<Chip
+								key={value}
+								role="radio"
+								label={label}
+								isSelected={value === kind}
+								onPress={() => setKind(value)}
+							/>
+						))}
+					</ChipBar>
+				</>
+			}
+			offlineMessage="The list needs a data signal. A call to your dispatcher may still go through."
+			empty={{
+				icon: "build",
+				tone: "error",
+				title: "No providers listed",
+				message: "Try another kind of help, or call your dispatcher.",
+			}}
+		/>
+	);
+};
+
+export const RoadsideScreen = () => {
+	const queryClient = useQueryClient();
+	const { place } = useDriverPlace();
+
+	useEffect(() => {
+		// A minute-old position is a mile off for a truck that has just stopped.
+		const refreshPosition = () =>
+			queryClient.invalidateQueries({ queryKey: queryKeys.position.all });
+		refreshPosition();
+		const timer = setInterval(refreshPosition, POSITION_INTERVAL_MS);
+		return () => clearInterval(timer);
+	}, [queryClient]);
+
+	return (
+		<Screen title="Roadside Assistance" isScrollable={!place}>
+			{!place && <EmergencyNotice />}
+			<PlaceGate>{() => <ProviderList place={place} />}</PlaceGate>
+		</Screen>
+	);
+};
