@@ -29,6 +29,7 @@ class ProfileUpdateRequest(RequestModel):
     experience_years: Annotated[int, Field(ge=0, le=60)] | None = None
     endorsements: Annotated[list[Endorsement], Field(max_length=len(Endorsement))] | None = None
     job_type: JobType | None = None
+    nearby_visible: bool | None = None
     avatar_photo_id: uuid.UUID | None = None
     muted_notification_groups: (
         Annotated[list[NotificationGroup], Field(max_length=len(NotificationGroup))] | None

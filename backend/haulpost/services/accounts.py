@@ -1,16 +1,22 @@
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from haulpost.errors import ForbiddenError
 from haulpost.extensions import db
 from haulpost.models.accounts import User
+from haulpost.models.nearby import NearbyPosition
 from haulpost.models.photos import PhotoPurpose
 from haulpost.schemas.accounts import ProfileUpdateRequest
 from haulpost.services.photos import delete_photos, get_own_photos
 
 
 def update_profile(user: User, request: ProfileUpdateRequest) -> User:
+    if request.nearby_visible:
+        require_verified(user)
+    elif request.nearby_visible is False:
+        lock_account(user)
+        db.session.execute(delete(NearbyPosition).where(NearbyPosition.user_id == user.id))
     changes = request.model_dump(mode="json", exclude_none=True, exclude={"avatar_photo_id"})
     for name, value in changes.items():
         setattr(user, name, sorted(set(value)) if isinstance(value, list) else value)

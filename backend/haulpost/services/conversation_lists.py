@@ -1,0 +1,143 @@
+"""A driver's conversations, with the last message and the unread count of each."""
+
+import uuid
+from datetime import UTC, datetime
+from typing import Any
+
+from sqlalchemy import Select, and_, bindparam, case, func, or_, select, true, tuple_
+from sqlalchemy.orm import Bundle
+
+from haulpost.extensions import db
+from haulpost.models.accounts import User
+from haulpost.models.conversations import Conversation, ConversationMember, Message
+from haulpost.schemas.common import PageQuery
+from haulpost.schemas.conversations import ConversationPage
+from haulpost.schemas.notifications import UnreadCountResponse
+from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
+from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+
+MAX_UNREAD_COUNT = 100
+PREVIEW_LENGTH = 120
+FIRST_KEY = (datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
+VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
+
+
+def _select_visible_messages(
+    thread: Any, first_sequence: Any, *columns: Any
+) -> Select[*tuple[Any, ...]]:
+    """The messages of the row `thread` after `first_sequence`, newest first."""
+    return (
+        select(*columns)
+        .select_from(Message)
+        .join(User, User.id == Message.sender_id)
+        .where(Message.conversation_id == thread.c.id, Message.sequence > first_sequence)
+        .where(build_visibility_condition(VIEWER_ID))
+        .order_by(Message.sequence.desc())
+        .correlate(thread)
+    )
+
+
+def _count_unread_messages(thread: Any) -> Any:
+    unread = _select_visible_messages(thread, thread.c.last_read_sequence, Message.sequence)
+    count = select(func.count()).select_from(unread.limit(MAX_UNREAD_COUNT).subquery())
+    return case(
+        (thread.c.last_sequence > thread.c.last_read_sequence, count.scalar_subquery()), else_=0
+    )
+
+
+def _select_threads() -> Select[*tuple[Any, ...]]:
+    """A direct conversation is listed from its first message on."""
+    has_visible_peer = and_(Conversation.last_sequence > 0, build_visibility_condition(VIEWER_ID))
+    return (
+        select(
+            *Conversation.__table__.columns,
+            ConversationMember.peer_id,
+            ConversationMember.is_muted,
+            ConversationMember.joined_sequence,
+            ConversationMember.last_read_sequence,
+        )
+        .join(ConversationMember)
+        .outerjoin(User, User.id == ConversationMember.peer_id)
+        .where(ConversationMember.user_id == VIEWER_ID)
+        .where(or_(ConversationMember.peer_id.is_(None), has_visible_peer))
+    )
+
+
+def _build_page_statement() -> Select[*tuple[Any, ...]]:
+    last_key = tuple_(
+        bindparam("last_time", type_=Conversation.last_activity_at.type),
+        bindparam("last_id", type_=Conversation.id.type),
+    )
+    thread = (
+        _select_threads()
+        .where(tuple_(Conversation.last_activity_at, Conversation.id) < last_key)
+        .order_by(Conversation.last_activity_at.desc(), Conversation.id.desc())
+        .limit(bindparam("row_count"))
+        .subquery()
+    )
+    preview_columns = (
+        Message.type,
+        func.left(Message.body, PREVIEW_LENGTH).label("body"),
+        Message.sender_id,
+        User.display_name.label("sender_name"),
+        Message.sent_at,
+    )
+    last_message = (
+        _select_visible_messages(thread, thread.c.joined_sequence, *preview_columns)
+        .limit(1)
+        .lateral()
+    )
+    return (
+        select(
+            *thread.c,
+            _count_unread_messages(thread).label("unread_count"),
+            Bundle("last_message", *last_message.c),
+            bundle_driver_columns("peer"),
+        )
+        .select_from(thread)
+        .outerjoin(last_message, true())
+        .outerjoin(User, User.id == thread.c.peer_id)
+        .order_by(thread.c.last_activity_at.desc(), thread.c.id.desc())
+    )
+
+
+def _build_unread_statement() -> Select[*tuple[Any, ...]]:
+    thread = (
+        _select_threads()
+        .where(~ConversationMember.is_muted)
+        .where(Conversation.last_sequence > ConversationMember.last_read_sequence)
+        .subquery()
+    )
+    return select(func.coalesce(func.sum(_count_unread_messages(thread)), 0)).select_from(thread)
+
+
+CONVERSATION_PAGE = _build_page_statement()
+TOTAL_UNREAD_COUNT = _build_unread_statement()
+
+
+def list_conversations(viewer: User, query: PageQuery) -> ConversationPage:
+    last_time, last_id = decode_cursor(query.cursor, TimeCursor) if query.cursor else FIRST_KEY
+    parameters = {
+        "viewer_id": viewer.id,
+        "last_time": last_time,
+        "last_id": last_id,
+        "row_count": query.limit + 1,
+    }
+    rows = db.session.execute(CONVERSATION_PAGE, parameters).all()
+    page_rows, next_cursor = split_page(
+        rows, query.limit, lambda row: (row.last_activity_at, row.id)
+    )
+    items = [
+        {
+            **row._asdict(),
+            "peer": row.peer if row.peer_id else None,
+            "last_message": row.last_message if row.last_message.sent_at else None,
+        }
+        for row in page_rows
+    ]
+    return ConversationPage.model_validate({"items": items, "next_cursor": next_cursor})
+
+
+def count_unread_messages(viewer: User) -> UnreadCountResponse:
+    count = db.session.scalars(TOTAL_UNREAD_COUNT, {"viewer_id": viewer.id}).one()
+    return UnreadCountResponse(unread_count=count)
