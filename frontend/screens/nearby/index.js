@@ -1,1 +1,5 @@
-export const nearbyScreens = [];
+import { NearbyScreen } from "./NearbyScreen";
+
+export const nearbyScreens = [
+	{ name: "Nearby", component: NearbyScreen, path: "nearby" },
+];
