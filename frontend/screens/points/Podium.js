@@ -16,7 +16,7 @@ const STEPS = [
 ];
 
 export const Podium = ({ entries, onPress }) => {
-	const { tones } = usePalette();
+	const { tones, outline } = usePalette();
 	return (
 		<Row style={styles.podium}>
 			{STEPS.map(({ rank, height, avatarSize, tone }) => {
@@ -27,6 +27,7 @@ export const Podium = ({ entries, onPress }) => {
 							styles.block,
 							{
 								minHeight: height,
+								borderColor: outline,
 								backgroundColor: tones[entry ? tone : "neutral"].background,
 							},
 						]}
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADII.button,
+		borderWidth: 1,
 	},
 });
