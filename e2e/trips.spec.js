@@ -10,8 +10,8 @@ const {
 	openTab,
 	pressButton,
 } = require("./support/controls");
-const { createDriver, expect, test } = require("./support/fixtures");
-const { planTrip } = require("./support/trips");
+const { createDriver, expect, setOffline, test } = require("./support/fixtures");
+const { chooseStop, enterRestedHours, planTrip } = require("./support/trips");
 
 test("acceptance check 8: truck route", async ({ openApp }) => {
 	const page = await openApp();
@@ -56,4 +56,81 @@ test("the route stays readable when map tiles fail", async ({ openApp }) => {
 
 	await expect(findText(page, "The map couldn’t load.")).toBeVisible();
 	await expect(findText(page, "Always follow posted signs")).toBeVisible();
+});
+
+const addStop = async (page, searchText, label = searchText) => {
+	await pressButton(page, "Add a stop");
+	await fillField(page, "City, address or truck stop", searchText);
+	await pressButton(page, label);
+};
+
+test("a trip with a fuel stop stays readable offline after a restart", async ({
+	openApp,
+}) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await addStop(page, "Memphis, TN");
+	await planTrip(page, "Chicago, IL", "Dallas, TX");
+	await pressButton(page, "Plan my day");
+	await enterRestedHours(page);
+	await openTab(page, "Fuel");
+	const addButton = page.getByRole("button", { name: /^Add .* to the route$/ }).first();
+	const [, fuelStop] = /^Add (.*) to the route$/.exec(
+		await addButton.getAttribute("aria-label"),
+	);
+	await addButton.click();
+	await findText(page, `${fuelStop} is on your route.`).waitFor();
+	await openTab(page, "Day plan");
+	await findText(page, `Stop at ${fuelStop}`).waitFor();
+	await pressButton(page, "Back");
+	await findText(page, /2 stops/).waitFor();
+
+	await setOffline(page, true);
+	await page.reload();
+
+	await expect(findText(page, "Planning a new route needs signal.")).toBeVisible();
+	await pressButton(page, /^\W*Chicago, IL to Dallas, TX/);
+	await openTab(page, "Day plan");
+	for (const text of ["Stop at Memphis, TN", `Stop at ${fuelStop}`, "10-hour rest"]) {
+		await expect(findText(page, text)).toBeVisible();
+	}
+	await openTab(page, "Turns");
+	await expect(findText(page, /^Drive \w+ on /)).toBeVisible();
+	await openTab(page, "Stops");
+	await findControl(page, "radio", "Roadside").click();
+	await expect(findText(page, /555-01\d\d/)).toBeVisible();
+});
+
+test("stops come from coordinates and can be reordered", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await chooseStop(page, "Origin", "Denver, CO", "Denver, CO");
+	await addStop(page, "41.14, -104.82", "41.14000, -104.82000");
+	await addStop(page, "Omaha, NE");
+
+	await pressButton(page, "Move or remove stop 2");
+	await pressButton(page, "Move earlier");
+
+	await expect(findControl(page, "button", "Stop 1: Omaha, NE")).toBeVisible();
+	await expect(findControl(page, "button", "Stop 2: 41.14000, -104.82000")).toBeVisible();
+});
+
+test("a hazmat load for one trip avoids the tunnel", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await pressButton(page, /^Truck:/);
+	await pressButton(page, /Change weight or hazmat/);
+	await findControl(page, "switch", "Placarded hazmat").click();
+	await pressButton(page, "Use for this trip");
+
+	await planTrip(page, "Glenwood Springs, CO", "Denver, CO");
+
+	await expect(findText(page, "No hazmat")).toBeVisible();
+});
+
+test("hours are asked for, never assumed", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await planTrip(page, "Denver, CO", "Omaha, NE");
+	await pressButton(page, "Plan my day");
+
+	await pressButton(page, "Save hours");
+
+	await expect(findText(page, "Enter 0:00 to 11:00.")).toBeVisible();
 });

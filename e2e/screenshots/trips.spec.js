@@ -1,4 +1,10 @@
-const { fillField, findText, pressButton } = require("../support/controls");
+const {
+	fillField,
+	findControl,
+	findText,
+	openTab,
+	pressButton,
+} = require("../support/controls");
 const { createDriver, setOffline, test } = require("../support/fixtures");
 const { captureScreen } = require("../support/screenshots");
 const { planTrip } = require("../support/trips");
@@ -10,7 +16,7 @@ test("trip planner", async ({ openApp }) => {
 	await pressButton(page, /^Origin:/);
 	await pressButton(page, "Use my current position");
 	await captureScreen(page, "trip-place-location-denied");
-	await fillField(page, "City or ZIP code", "spring");
+	await fillField(page, "City, address or truck stop", "spring");
 	await findText(page, "Springfield, MO").waitFor();
 	await captureScreen(page, "trip-place-search");
 	await pressButton(page, "Back");
@@ -23,6 +29,42 @@ test("trip planner", async ({ openApp }) => {
 	await captureScreen(page, "trip-no-route");
 	await setOffline(page, true);
 	await captureScreen(page, "trip-offline");
+});
+
+test("route with a day plan", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await pressButton(page, "Add a stop");
+	await fillField(page, "City, address or truck stop", "memphis");
+	await findText(page, "In the directory").waitFor();
+	await captureScreen(page, "route-stop-search");
+	await pressButton(page, "Memphis, TN");
+	await planTrip(page, "Chicago, IL", "Dallas, TX");
+	await openTab(page, "Day plan");
+	await captureScreen(page, "route-no-hours");
+	await pressButton(page, "Set my hours");
+	await pressButton(page, "I’m fully rested");
+	await captureScreen(page, "route-hours");
+	await pressButton(page, "Save hours");
+	await findText(page, "10-hour rest").waitFor();
+	await captureScreen(page, "route-day-plan");
+	for (const tab of ["Fuel", "Stops", "Turns", "Route"]) {
+		await openTab(page, tab);
+		await captureScreen(page, `route-tab-${tab.toLowerCase()}`);
+	}
+	await pressButton(page, "Show the whole route");
+	await captureScreen(page, "route-map");
+	await findControl(page, "checkbox", "Parking").click();
+	await pressButton(page, "Show the satellite map");
+	await captureScreen(page, "route-map-layers");
+	await pressButton(page, "See the gate");
+	await captureScreen(page, "route-gate");
+	await pressButton(page, "Back");
+	await findControl(page, "button", "See the gate").waitFor();
+	await page.goto("/trip");
+	await captureScreen(page, "route-planner");
+	await pressButton(page, /^Truck:/);
+	await pressButton(page, /Change weight or hazmat/);
+	await captureScreen(page, "route-load");
 });
 
 test("trucks", async ({ openApp }) => {

@@ -2,7 +2,7 @@ const { fillField, pressButton } = require("./controls");
 
 const chooseStop = async (page, roleName, searchText, label) => {
 	await pressButton(page, new RegExp(`^${roleName}:`));
-	await fillField(page, "City or ZIP code", searchText);
+	await fillField(page, "City, address or truck stop", searchText);
 	await pressButton(page, label);
 };
 
@@ -12,4 +12,9 @@ const planTrip = async (page, origin, destination) => {
 	await pressButton(page, "Plan truck route");
 };
 
-module.exports = { chooseStop, planTrip };
+const enterRestedHours = async (page) => {
+	await pressButton(page, "I’m fully rested");
+	await pressButton(page, "Save hours");
+};
+
+module.exports = { enterRestedHours, chooseStop, planTrip };

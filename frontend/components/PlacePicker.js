@@ -13,7 +13,18 @@ import { useAdapters } from "../context/AdaptersContext";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { useCurrentPlaceMutation, usePlaceSearchQuery } from "../queries/geocoding";
 
-const PLACE_ICONS = { city: "business", zip: "mail" };
+const PLACE_ICONS = {
+	city: "business",
+	zip: "mail",
+	address: "home",
+	coordinates: "locate",
+};
+
+export const NO_PLACE_FOUND = {
+	icon: "search",
+	title: "No place found",
+	message: "Check the spelling, or add the state: “Dallas, TX”.",
+};
 
 const CurrentPositionOption = ({ onSelect }) => {
 	const { systemSettings } = useAdapters();
@@ -50,7 +61,13 @@ const CurrentPositionOption = ({ onSelect }) => {
 	);
 };
 
-const PlaceSearch = ({ title, onSelect, onClose }) => {
+const PlaceSearch = ({
+	title,
+	placeholder = "City or ZIP code",
+	renderMoreOptions,
+	onSelect,
+	onClose,
+}) => {
 	const [text, setText] = useState("");
 	const searchText = useDebouncedValue(text.trim(), 150);
 	const searchQuery = usePlaceSearchQuery(searchText);
@@ -60,7 +77,7 @@ const PlaceSearch = ({ title, onSelect, onClose }) => {
 			<SearchField
 				autoFocus
 				isFlexible
-				placeholder="City or ZIP code"
+				placeholder={placeholder}
 				value={text}
 				onChange={setText}
 			/>
@@ -76,37 +93,43 @@ const PlaceSearch = ({ title, onSelect, onClose }) => {
 					query={searchQuery}
 					placeholder={{ shape: "row" }}
 					offlineMessage="Searching for a place needs signal."
-					empty={{
-						icon: "search",
-						title: "No place found",
-						message: "Check the spelling, or add the state: “Dallas, TX”.",
-					}}
+					empty={renderMoreOptions ? undefined : NO_PLACE_FOUND}
 				>
-					{(places) => (
-						<PanelList>
-							{places.map((place) => (
-								<ListRow
-									key={place.label}
-									icon={PLACE_ICONS[place.kind]}
-									tone="neutral"
-									title={place.label}
-									trailing={null}
-									onPress={() => onSelect(place)}
-								/>
-							))}
-						</PanelList>
-					)}
+					{(places) =>
+						places.length > 0 && (
+							<PanelList>
+								{places.map((place) => (
+									<ListRow
+										key={place.label}
+										icon={PLACE_ICONS[place.kind]}
+										tone="neutral"
+										title={place.label}
+										trailing={null}
+										onPress={() => onSelect(place)}
+									/>
+								))}
+							</PanelList>
+						)
+					}
 				</QueryState>
 			)}
+			{renderMoreOptions?.({
+				searchText,
+				hasNoPlaces: searchQuery.data?.length === 0,
+				onSelect,
+			})}
 		</Screen>
 	);
 };
 
-/** Lets the driver search for a place. `onSelect` receives { kind, label, lat, lng }. */
-export const PlacePicker = ({ isOpen, onClose, onSelect, title }) => (
+/**
+ * Lets the driver search for a place. `onSelect` receives { kind, label, lat, lng }.
+ * `renderMoreOptions({ searchText, hasNoPlaces, onSelect })` adds choices, and the empty state.
+ */
+export const PlacePicker = ({ isOpen, onClose, onSelect, ...props }) => (
 	<FullScreenModal isOpen={isOpen} onClose={onClose}>
 		<PlaceSearch
-			title={title}
+			{...props}
 			onClose={onClose}
 			onSelect={(place) => {
 				onSelect(place);

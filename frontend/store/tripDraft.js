@@ -2,24 +2,24 @@ import { createSlice } from "@reduxjs/toolkit";
 
 import { insertStop } from "../utils/stops";
 
-const pickStop = ({ label, lat, lng, locationId, dwellMin }) => ({
-	label,
-	lat,
-	lng,
-	locationId,
-	dwellMin,
-});
+const KEPT_SCHEDULE_COUNT = 5;
+
+const pickStop = ({ label, lat, lng, locationId }) => ({ label, lat, lng, locationId });
 
 export const tripDraftSlice = createSlice({
 	name: "tripDraft",
 	initialState: {
-		// A stop is { label, lat, lng, locationId?, dwellMin? }. An end is null until it is chosen.
+		// A stop is { label, lat, lng, locationId? }. An end is null until it is chosen.
 		stops: [null, null],
 		// Null is the default truck.
 		truckId: null,
 		// { weightLb, hazmat } in place of the truck's own, or null.
 		load: null,
 		avoidTolls: false,
+		// The hours that the driver entered for the next plan (see utils/schedule.js), or null.
+		schedule: null,
+		// { routeId, schedule } of the latest routes, newest first.
+		routeSchedules: [],
 	},
 	reducers: {
 		stopChosen: (state, { payload: { index, stop } }) => {
@@ -58,6 +58,15 @@ export const tripDraftSlice = createSlice({
 		tollsChanged: (state, { payload: avoidTolls }) => {
 			state.avoidTolls = avoidTolls;
 		},
+		scheduleSaved: (state, { payload: schedule }) => {
+			state.schedule = schedule;
+		},
+		routeScheduled: (state, { payload }) => {
+			const others = state.routeSchedules.filter(
+				({ routeId }) => routeId !== payload.routeId,
+			);
+			state.routeSchedules = [payload, ...others].slice(0, KEPT_SCHEDULE_COUNT);
+		},
 		draftReplaced: (state, { payload: draft }) => {
 			Object.assign(state, draft, { stops: draft.stops.map(pickStop) });
 		},
@@ -69,6 +78,8 @@ export const {
 	destinationChosen,
 	draftReplaced,
 	loadChanged,
+	routeScheduled,
+	scheduleSaved,
 	stopAppended,
 	stopChosen,
 	stopInserted,

@@ -38,7 +38,7 @@ def run_sync() -> None:
     source_urls = get_settings().location_source_urls
     if not source_urls:
         raise click.ClickException("LOCATION_SOURCE_URLS is not set; see docs/directory.md")
-    failures = []
+    failures: list[str] = []
     for source_url in source_urls:
         try:
             failures += filter(None, [_sync_file(url) for url in expand_source_url(source_url)])

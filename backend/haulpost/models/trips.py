@@ -26,5 +26,10 @@ class Route(Base):
     duration_min: Mapped[int]
     avoided_restrictions: Mapped[list[dict[str, Any]]]
     local_access_restrictions: Mapped[list[dict[str, Any]]]
+    directions: Mapped[list[dict[str, Any]]] = mapped_column(server_default="[]")
+    added_distance_mi: Mapped[float | None]
+    tightest_clearance: Mapped[dict[str, Any] | None]
+    avoid_tolls: Mapped[bool] = mapped_column(server_default="false")
+    has_tolls: Mapped[bool] = mapped_column(server_default="false")
     is_sample: Mapped[bool]
     created_at: Mapped[CreatedAt]

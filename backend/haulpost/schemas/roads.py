@@ -1,6 +1,7 @@
 """The limits of one road, and which of them a truck exceeds."""
 
 from enum import StrEnum
+from typing import Literal
 
 from pydantic import BaseModel
 
@@ -43,6 +44,18 @@ class RouteRestriction(ApiModel):
     title: str
     road_name: str | None
     note: str
+    lat: float
+    lng: float
+
+
+class Maneuver(ApiModel):
+    """One written direction. `distance_mi` is how far the truck drives after it."""
+
+    kind: Literal["start", "straight", "left", "right", "u_turn", "merge", "roundabout", "stop"]
+    instruction: str
+    distance_mi: float
+    distance_from_origin_mi: float
+    driving_min_from_origin: float
     lat: float
     lng: float
 

@@ -1,4 +1,4 @@
-"""Search over US cities and ZIP codes."""
+"""The place search."""
 
 import re
 from collections.abc import Sequence
@@ -8,7 +8,9 @@ from sqlalchemy import ColumnElement, Select, func, literal_column, select
 from haulpost.errors import UnavailableError
 from haulpost.extensions import db
 from haulpost.models.geocoding import Locality
-from haulpost.schemas.geocoding import PlacePage
+from haulpost.providers import get_providers
+from haulpost.schemas.geocoding import PlacePage, PlaceResponse
+from haulpost.utils.coordinates import parse_coordinates
 from haulpost.utils.geography import Position
 from haulpost.utils.states import STATE_NAMES_BY_CODE
 from haulpost.utils.text import normalize_search_text
@@ -16,6 +18,8 @@ from haulpost.utils.text import normalize_search_text
 RESULT_COUNT = 8
 ABBREVIATIONS = {"st": "saint", "ste": "sainte", "ft": "fort", "mt": "mount"}
 ZIP_CODE_AT_END = re.compile(r"(?:^(\d{2,4})|\b(\d{5})(?: ?\d{4})?)$")
+HOUSE_NUMBER = re.compile(r"\d\w* +[^\d\s]|\d+ +\d+[a-z]")
+MAX_CITY_WORD_COUNT = 3
 COUNTRY_AT_END = re.compile(r" (usa?|united states)$")
 # A literal, because a prepared statement cannot use a partial index through a parameter.
 IS_CITY: ColumnElement[bool] = Locality.kind == literal_column("'city'")
@@ -27,7 +31,23 @@ def build_city_key(name: str) -> str:
 
 
 def search_places(query: str) -> PlacePage:
-    return PlacePage.model_validate({"items": search_localities(query)})
+    """Coordinates, or else street addresses followed by cities and ZIP codes."""
+    if position := parse_coordinates(query):
+        label = f"{position.lat:.5f}, {position.lng:.5f}"
+        return PlacePage(
+            items=[PlaceResponse(kind="coordinates", label=label, **position._asdict())]
+        )
+    localities = [PlaceResponse.model_validate(item) for item in search_localities(query)]
+    provider = get_providers().geocoding
+    is_address = HOUSE_NUMBER.match(query) or len(query.split()) > MAX_CITY_WORD_COUNT
+    if provider is None or (localities and not is_address):
+        return PlacePage(items=localities)
+    try:
+        return PlacePage(items=[*provider.search_addresses(query), *localities][:RESULT_COUNT])
+    except UnavailableError:
+        if not localities:
+            raise
+        return PlacePage(items=localities)
 
 
 def search_localities(query: str) -> Sequence[Locality]:

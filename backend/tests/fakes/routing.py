@@ -1,4 +1,4 @@
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 import polyline
 
@@ -13,9 +13,11 @@ class FakeRoutingProvider:
         self.result = result
         self.requests = []
 
-    def route(self, profile, stops):
+    def route(self, profile, stops, *, avoid_tolls=False):
         self.requests.append((profile, stops))
-        distance_mi = sum(compute_distance_mi(*pair) for pair in pairwise(stops))
+        self.avoids_tolls = avoid_tolls
+        leg_distances_mi = [compute_distance_mi(*pair) for pair in pairwise(stops)]
+        distance_mi = sum(leg_distances_mi)
         return self.result or PlannedRoute(
             geometry=polyline.encode(stops, 6),
             distance_mi=distance_mi,
@@ -24,6 +26,7 @@ class FakeRoutingProvider:
             avoided_restrictions=[],
             local_access_restrictions=[],
             is_sample=False,
+            stop_distances_mi=list(accumulate(leg_distances_mi, initial=0)),
         )
 
     def is_available(self):

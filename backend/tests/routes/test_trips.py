@@ -86,3 +86,31 @@ def test_planner_is_unavailable_without_a_provider(client, driver, providers):
 )
 def test_invalid_stops_name_the_field(client, driver, positions, expected_field):
     assert list_error_fields(post_route(client, driver, positions)) == [expected_field]
+
+
+def post_trip(client, truck, **options):
+    stops = [{"lat": lat, "lng": lng} for lat, lng in (CHICAGO, DALLAS)]
+    return client.post("/routes", json={"truckProfileId": str(truck.id), "stops": stops, **options})
+
+
+def test_weight_and_hazmat_change_for_one_trip_only(client, driver, routing):
+    post_trip(client, TruckProfileFactory(user_id=driver.id), weightLb=35_000, hazmat=True)
+
+    [(truck, _)] = routing.requests
+    [profile] = client.get("/truck-profiles").json["items"]
+    assert (truck.weight_lb, truck.hazmat) == (35_000, True)
+    assert (profile["weightLb"], profile["hazmat"]) == (80_000, False)
+
+
+def test_provider_is_asked_to_avoid_tolls(client, driver, routing):
+    post_trip(client, TruckProfileFactory(user_id=driver.id), avoidTolls=True)
+
+    assert routing.avoids_tolls
+
+
+def test_recent_routes_are_the_drivers_own_newest_first(client, driver):
+    other_driver = UserFactory()
+    post_route(create_client(other_driver), other_driver, [CHICAGO, DALLAS])
+    ids = [post_route(client, driver, [CHICAGO, DALLAS]).json["id"] for _ in range(2)]
+
+    assert [item["id"] for item in client.get("/routes").json["items"]] == ids[::-1]

@@ -1,57 +1,72 @@
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { NearbyShortcuts } from "./NearbyShortcuts";
 import { PlanFailure } from "./PlanFailure";
+import { RecentRoutes } from "./RecentRoutes";
 import { StopsPanel } from "./StopsPanel";
+import { TripOptions } from "./TripOptions";
 import { TruckSelector } from "./TruckSelector";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
+import { useSnackbar } from "../../components/Snackbar";
 import { TabScreen } from "../../components/TabScreen";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePlanRouteMutation } from "../../queries/trips";
 import { useTrucksQuery } from "../../queries/trucks";
-import { selectTripDraft } from "../../store/tripDraft";
+import { draftReplaced, routeScheduled, selectTripDraft } from "../../store/tripDraft";
+import { fixDeparture, isScheduleCurrent } from "../../utils/schedule";
 
 export const TripScreen = ({ navigation }) => {
-	const { stops, truckId } = useSelector(selectTripDraft);
+	const dispatch = useDispatch();
+	const { showMessage } = useSnackbar();
+	const draft = useSelector(selectTripDraft);
+	const { stops, truckId, load, avoidTolls } = draft;
+	const schedule = isScheduleCurrent(draft.schedule, useCurrentTime())
+		? draft.schedule
+		: null;
 	const isOnline = useIsOnline();
 	const trucksQuery = useTrucksQuery();
 	const planRoute = usePlanRouteMutation();
 	const truck =
 		trucksQuery.data?.find(({ id }) => id === truckId) ?? trucksQuery.data?.[0];
+	const request = { truckProfileId: truck?.id, stops, ...load, avoidTolls };
 	const isFailureCurrent =
-		planRoute.isError &&
-		planRoute.variables.stops === stops &&
-		planRoute.variables.truckProfileId === truck.id;
+		planRoute.isError && JSON.stringify(planRoute.variables) === JSON.stringify(request);
 
-	const planTrip = () =>
-		planRoute.mutate(
-			{ truckProfileId: truck.id, stops },
-			{ onSuccess: (route) => navigation.navigate("Route", { routeId: route.id }) },
-		);
+	const openRoute = ({ id: routeId }) => {
+		if (schedule) {
+			dispatch(routeScheduled({ routeId, schedule: fixDeparture(schedule) }));
+		}
+		navigation.navigate("Route", { routeId });
+	};
+	const reuseStops = (routeStops) => {
+		dispatch(draftReplaced({ stops: routeStops }));
+		showMessage("Those stops are in the planner above.");
+	};
+	const searchButton = (
+		<IconButton
+			icon="search"
+			label="Search the directory"
+			onPress={() => navigation.navigate("Directory")}
+		/>
+	);
 
 	return (
-		<TabScreen
-			title="Trip"
-			headerActions={
-				<IconButton
-					icon="search"
-					label="Search the directory"
-					onPress={() => navigation.navigate("Directory")}
-				/>
-			}
-		>
+		<TabScreen title="Trip" headerActions={searchButton}>
 			<StopsPanel stops={stops} />
+			{isFailureCurrent && <PlanFailure error={planRoute.error} stops={stops} />}
 			<QueryState query={trucksQuery} placeholder={{ count: 1 }}>
-				{(trucks) => <TruckSelector trucks={trucks} selectedTruck={truck} />}
+				{(trucks) => <TruckSelector trucks={trucks} selectedTruck={truck} load={load} />}
 			</QueryState>
+			<TripOptions schedule={schedule} avoidTolls={avoidTolls} />
 			{!isOnline && (
 				<Notice
 					tone="warning"
 					icon="cloud-offline"
-					message="Planning a new route needs signal."
+					message="Planning a new route needs signal. Your last route still opens under Recent."
 				/>
 			)}
 			<Button
@@ -59,10 +74,10 @@ export const TripScreen = ({ navigation }) => {
 				icon="navigate"
 				disabled={!truck || !isOnline || stops.includes(null)}
 				isLoading={planRoute.isPending}
-				onPress={planTrip}
+				onPress={() => planRoute.mutate(request, { onSuccess: openRoute })}
 			/>
-			{isFailureCurrent && <PlanFailure error={planRoute.error} stops={stops} />}
 			<NearbyShortcuts />
+			<RecentRoutes onReuse={reuseStops} />
 		</TabScreen>
 	);
 };

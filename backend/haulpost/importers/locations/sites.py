@@ -54,9 +54,9 @@ class SiteIndex:
 
         # Nearest pairs first, so that each side of a highway finds its own counterpart.
         pairs = [
-            (*rank, index, site)
+            (is_merge, distance_m, index, site)
             for index, source in enumerate(unplaced_sources)
-            for *rank, site in self._find_candidates(source)
+            for is_merge, distance_m, site in self._find_candidates(source)
         ]
         placed_indexes = set()
         for is_merge, _, index, site in sorted(pairs, key=lambda pair: pair[:3]):

@@ -1,10 +1,10 @@
 """The truck routing interface and its results."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Protocol
 
-from haulpost.schemas.roads import RouteRestriction
+from haulpost.schemas.roads import Maneuver, RouteRestriction
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position
 
@@ -19,6 +19,13 @@ class PlannedRoute:
     avoided_restrictions: list[RouteRestriction]
     local_access_restrictions: list[RouteRestriction]
     is_sample: bool
+    # The miles from the origin to each stop.
+    stop_distances_mi: list[float]
+    directions: list[Maneuver] = field(default_factory=list)
+    # How much longer the route is than one that ignores every restriction; None if unknown.
+    added_distance_mi: float | None = None
+    tightest_clearance: RouteRestriction | None = None
+    has_tolls: bool = False
 
 
 @dataclass(frozen=True)
@@ -35,7 +42,9 @@ RoutingResult = PlannedRoute | NoRoute | UnreachableStop
 
 
 class RoutingProvider(Protocol):
-    def route(self, profile: TruckDimensions, stops: Sequence[Position]) -> RoutingResult:
+    def route(
+        self, profile: TruckDimensions, stops: Sequence[Position], *, avoid_tolls: bool = False
+    ) -> RoutingResult:
         """Plan a route that complies with `profile`. Raises UnavailableError in an outage."""
 
     def is_available(self) -> bool: ...

@@ -26,12 +26,20 @@ class ComplianceReport:
     violations: list[ExceededLimit] = field(default_factory=list)
     # Through-traffic limits that the route exceeds lawfully, next to a stop.
     local_access_uses: list[ExceededLimit] = field(default_factory=list)
+    # The height limits that the truck fits under.
+    passed_clearances: list[ExceededLimit] = field(default_factory=list)
 
 
 def check_compliance(legs: Iterable[Coordinates], truck: TruckDimensions) -> ComplianceReport:
     report = ComplianceReport()
     for leg in legs:
-        exceeded_limits = _list_exceeded_limits(find_restricted_segments(leg), truck)
+        segments = find_restricted_segments(leg)
+        exceeded_limits = _list_exceeded_limits(segments, truck)
+        report.passed_clearances += [
+            ExceededLimit(segment, RestrictionKind.HEIGHT, limit, is_through_traffic_only=False)
+            for segment in segments
+            if (limit := segment.limits.absolute.get(RestrictionKind.HEIGHT, 0)) >= truck.height_in
+        ]
         local_indexes = {
             item.segment.index for item in exceeded_limits if item.is_through_traffic_only
         }

@@ -16,16 +16,18 @@ from haulpost.providers.routing.units import (
 )
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position
+from haulpost.utils.outline import POLYLINE_PRECISION
 from haulpost.utils.vertices import Coordinates
 
 TIMEOUT_SECONDS = 12
-POLYLINE_PRECISION = 6
 # Path too long, unconnected regions, no road near a location, no path.
 NO_ROUTE_ERROR_CODES = {154, 170, 171, 442}
 
 Costing = dict[str, Any]
 
 COMMON_COSTING: Costing = {"top_speed": 105, "exclude_ferries": True}
+# A strong preference. The engine still takes a toll road where there is no other way.
+TOLL_AVOIDANCE_COSTING: Costing = {"use_tolls": 0}
 # A truck that no limit applies to. Its route is only ever used to explain the real one.
 BASELINE_COSTING: Costing = {
     **COMMON_COSTING,
@@ -41,6 +43,8 @@ class EngineLeg:
     coordinates: Coordinates
     distance_mi: float
     duration_min: float
+    has_tolls: bool
+    maneuvers: list[dict[str, Any]]
 
 
 def build_truck_costing(truck: TruckDimensions) -> Costing:
@@ -57,7 +61,11 @@ def build_truck_costing(truck: TruckDimensions) -> Costing:
 
 
 def build_route_request(
-    costing: Costing, stops: Sequence[Position], search_cutoff_m: int
+    costing: Costing,
+    stops: Sequence[Position],
+    search_cutoff_m: int,
+    *,
+    has_directions: bool = False,
 ) -> dict[str, Any]:
     return {
         "locations": [
@@ -72,7 +80,7 @@ def build_route_request(
         "costing": "truck",
         "costing_options": {"truck": costing},
         "units": "miles",
-        "directions_type": "none",
+        "directions_type": "instructions" if has_directions else "none",
     }
 
 
@@ -96,6 +104,8 @@ class ValhallaClient:
                 ),
                 distance_mi=leg["summary"]["length"],
                 duration_min=leg["summary"]["time"] / 60,
+                has_tolls=leg["summary"].get("has_toll", False),
+                maneuvers=leg.get("maneuvers", []),
             )
             for leg in body["trip"]["legs"]
         ]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
+from itertools import accumulate
 from typing import Any
 
 import numpy as np
@@ -14,10 +15,11 @@ from haulpost.extensions import db
 from haulpost.models.roads import RoadNetwork
 from haulpost.providers.routing import NoRoute, PlannedRoute, RoutingResult, UnreachableStop
 from haulpost.providers.routing.compliance import ComplianceReport, ExceededLimit, check_compliance
+from haulpost.providers.routing.directions import list_directions
 from haulpost.providers.routing.notes import describe_restrictions
 from haulpost.providers.routing.valhalla import (
     BASELINE_COSTING,
-    POLYLINE_PRECISION,
+    TOLL_AVOIDANCE_COSTING,
     EngineLeg,
     ValhallaClient,
     build_route_request,
@@ -25,6 +27,7 @@ from haulpost.providers.routing.valhalla import (
 )
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position
+from haulpost.utils.outline import POLYLINE_PRECISION
 
 logger = structlog.get_logger()
 
@@ -37,24 +40,43 @@ class VerifiedRoutingProvider:
     def __init__(self, client: ValhallaClient) -> None:
         self._client = client
 
-    def route(self, profile: TruckDimensions, stops: Sequence[Position]) -> RoutingResult:
+    def route(
+        self, profile: TruckDimensions, stops: Sequence[Position], *, avoid_tolls: bool = False
+    ) -> RoutingResult:
         network = _get_road_network()
-        request = build_route_request(build_truck_costing(profile), stops, network.search_cutoff_m)
-        baseline_request = build_route_request(BASELINE_COSTING, stops, network.search_cutoff_m)
+        options = TOLL_AVOIDANCE_COSTING if avoid_tolls else {}
+        cutoff_m = network.search_cutoff_m
+        request = build_route_request(
+            build_truck_costing(profile) | options, stops, cutoff_m, has_directions=True
+        )
+        baseline_request = build_route_request(BASELINE_COSTING | options, stops, cutoff_m)
         with ThreadPoolExecutor(max_workers=1) as executor:
             baseline = executor.submit(self._client.request_route, baseline_request)
             legs, report = self._find_compliant_legs(request, profile)
-            baseline_violations = _find_baseline_violations(baseline, profile)
+            baseline_legs = _wait_for_baseline(baseline)
+        baseline_violations = check_compliance(
+            (leg.coordinates for leg in baseline_legs), profile
+        ).violations
         if legs is None:
             return self._explain_failure(request, network, baseline_violations or report.violations)
+        distance_mi = sum(leg.distance_mi for leg in legs)
+        added_distance_mi = max(0, distance_mi - sum(leg.distance_mi for leg in baseline_legs))
+        clearances = describe_restrictions(
+            sorted(report.passed_clearances, key=lambda item: item.limit)[:1]
+        )
         return PlannedRoute(
             geometry=_join_shapes(legs),
-            distance_mi=sum(leg.distance_mi for leg in legs),
+            distance_mi=distance_mi,
             duration_min=sum(leg.duration_min for leg in legs),
             stop_positions=_list_stop_positions(legs),
             avoided_restrictions=describe_restrictions(baseline_violations),
             local_access_restrictions=describe_restrictions(report.local_access_uses),
             is_sample=network.is_sample,
+            stop_distances_mi=list(accumulate((leg.distance_mi for leg in legs), initial=0.0)),
+            directions=list_directions(legs),
+            added_distance_mi=added_distance_mi if baseline_violations else None,
+            tightest_clearance=clearances[0] if clearances else None,
+            has_tolls=any(leg.has_tolls for leg in legs),
         )
 
     def is_available(self) -> bool:
@@ -110,16 +132,13 @@ def _get_road_network() -> RoadNetwork:
     return network
 
 
-def _find_baseline_violations(
-    baseline: Future[list[EngineLeg] | None], truck: TruckDimensions
-) -> list[ExceededLimit]:
+def _wait_for_baseline(baseline: Future[list[EngineLeg] | None]) -> list[EngineLeg]:
     """A failed baseline costs only the explanation, never the plan."""
     try:
-        legs = baseline.result() or []
+        return baseline.result() or []
     except UnavailableError as error:
         logger.warning("baseline_route_failed", reason=error.message)
         return []
-    return check_compliance((leg.coordinates for leg in legs), truck).violations
 
 
 def _join_shapes(legs: list[EngineLeg]) -> str:

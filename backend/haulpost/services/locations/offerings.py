@@ -33,15 +33,17 @@ OFFERINGS = {
 @lru_cache(maxsize=4096)
 def list_report_kinds(location_type: str, *amenities: str) -> list[LocationReportKind]:
     """What drivers can report. Open data rarely says whether a truck stop has a scale."""
-
-    def offers(service: LocationService) -> bool:
-        return OFFERINGS[service].includes(location_type, amenities)
-
+    services = list_services(location_type, *amenities)
     is_accepted = {
-        LocationReportKind.PARKING: offers(LocationService.PARKING)
+        LocationReportKind.PARKING: LocationService.PARKING in services
         or location_type == LocationType.FUEL,
-        LocationReportKind.FUEL: offers(LocationService.FUEL),
-        LocationReportKind.SCALE: offers(LocationService.SCALES)
+        LocationReportKind.FUEL: LocationService.FUEL in services,
+        LocationReportKind.SCALE: LocationService.SCALES in services
         or location_type in (LocationType.TRUCK_STOP, LocationType.TRUCK_WASH),
     }
     return [kind for kind in LocationReportKind if is_accepted[kind]]
+
+
+@lru_cache(maxsize=4096)
+def list_services(location_type: str, *amenities: str) -> list[LocationService]:
+    return [name for name, item in OFFERINGS.items() if item.includes(location_type, amenities)]
