@@ -1,7 +1,7 @@
 import uuid
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, Text
+from sqlalchemy import ARRAY, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from haulpost.models.base import Base, CreatedAt, PrimaryKey
@@ -44,6 +44,9 @@ class Endorsement(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "status", "created_at", "id", postgresql_where=text("status <> 'active'")),
+    )
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)

@@ -33,6 +33,7 @@ class ContentReport(Base):
             unique=True,
             postgresql_where=text("status = 'open'"),
         ),
+        Index(None, "created_at", "id", postgresql_where=text("status = 'open'")),
     )
 
     id: Mapped[PrimaryKey]

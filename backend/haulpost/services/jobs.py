@@ -23,7 +23,7 @@ from haulpost.schemas.jobs import (
     JobSummaryResponse,
 )
 from haulpost.services.accounts import lock_account
-from haulpost.services.keyset import NewestFirstQuery
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.text import normalize_search_text
 
@@ -38,8 +38,8 @@ IS_QUALIFIED = (Job.min_experience_years <= bindparam("experience_years")) & (
     Job.required_endorsements.bool_op("<@")(bindparam("endorsements"))
 )
 HAS_SEARCH_TERMS = Job.search_terms.bool_op("@>")(bindparam("search_terms"))
-ALL_LISTINGS = NewestFirstQuery(LISTINGS, Job.posted_at, Job.id)
-SEARCHED_LISTINGS = NewestFirstQuery(LISTINGS.where(HAS_SEARCH_TERMS), Job.posted_at, Job.id)
+ALL_LISTINGS = KeysetQuery(LISTINGS, Job.posted_at, Job.id)
+SEARCHED_LISTINGS = KeysetQuery(LISTINGS.where(HAS_SEARCH_TERMS), Job.posted_at, Job.id)
 
 
 def expand_endorsements(endorsements: Iterable[str]) -> set[str]:
@@ -164,9 +164,9 @@ def _list_match_conditions(has_job_type: bool, has_search: bool) -> list[ColumnE
 
 
 @cache
-def _build_match_query(has_job_type: bool, has_search: bool) -> NewestFirstQuery:
+def _build_match_query(has_job_type: bool, has_search: bool) -> KeysetQuery:
     statement = LISTINGS.where(*_list_match_conditions(has_job_type, has_search))
-    return NewestFirstQuery(statement, Job.posted_at, Job.id)
+    return KeysetQuery(statement, Job.posted_at, Job.id)
 
 
 def _build_response(user: User, row: Mapping[Any, Any]) -> JobResponse:

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from haulpost.extensions import db
 from haulpost.models.news import Article, NewsSource
 from haulpost.schemas.news import ArticlePage, ArticleQuery
-from haulpost.services.keyset import NewestFirstQuery
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.services.news.parsing import FeedEntry
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.urls import normalize_url
@@ -20,8 +20,8 @@ CURRENT_ARTICLES = (
     .join_from(Article, NewsSource)
     .where(NewsSource.active, Article.published_at > bindparam("cutoff_time"))
 )
-ALL_ARTICLES = NewestFirstQuery(CURRENT_ARTICLES, Article.published_at, Article.id)
-SOURCE_ARTICLES = NewestFirstQuery(
+ALL_ARTICLES = KeysetQuery(CURRENT_ARTICLES, Article.published_at, Article.id)
+SOURCE_ARTICLES = KeysetQuery(
     CURRENT_ARTICLES.where(Article.source_id == bindparam("source_id")),
     Article.published_at,
     Article.id,

@@ -3,42 +3,46 @@ from datetime import UTC, datetime
 from typing import Any
 
 from sqlalchemy import Select, bindparam, tuple_
-from sqlalchemy.orm import InstrumentedAttribute
 
 from haulpost.extensions import db
 from haulpost.schemas.common import PageQuery
 from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
 
-FIRST_PAGE_KEY = (datetime(9999, 1, 1, tzinfo=UTC), uuid.UUID(int=0))
 
-
-class NewestFirstQuery:
+class KeysetQuery:
     """A select of columns, built once, that is paged by a time column and an id column."""
 
     def __init__(
         self,
         statement: Select[*tuple[Any, ...]],
-        time_column: InstrumentedAttribute[datetime],
-        id_column: InstrumentedAttribute[uuid.UUID],
+        time_column: Any,
+        id_column: Any,
+        *,
+        is_oldest_first: bool = False,
     ) -> None:
+        key = tuple_(time_column, id_column)
         last_key = tuple_(
             bindparam("last_time", type_=time_column.type),
             bindparam("last_id", type_=id_column.type),
         )
+        if is_oldest_first:
+            statement = statement.where(key > last_key).order_by(time_column, id_column)
+        else:
+            statement = statement.where(key < last_key).order_by(
+                time_column.desc(), id_column.desc()
+            )
+        self._statement = statement.limit(bindparam("row_limit"))
         self._key_names = (time_column.key, id_column.key)
-        self._statement = (
-            statement.where(tuple_(time_column, id_column) < last_key)
-            .order_by(time_column.desc(), id_column.desc())
-            .limit(bindparam("row_limit"))
-        )
+        first_year = 1970 if is_oldest_first else 9999
+        self._first_key = (datetime(first_year, 1, 1, tzinfo=UTC), uuid.UUID(int=0))
 
     def load_page(self, query: PageQuery, **parameters: Any) -> dict[str, Any]:
         """Returns the fields of a Page, with a dictionary per row."""
         last_time, last_id = (
-            decode_cursor(query.cursor, TimeCursor) if query.cursor else FIRST_PAGE_KEY
+            decode_cursor(query.cursor, TimeCursor) if query.cursor else self._first_key
         )
         parameters.update(last_time=last_time, last_id=last_id, row_limit=query.limit + 1)
-        result = db.session.connection().execute(self._statement, parameters)
+        result = db.session.execute(self._statement, parameters)
         names = list(result.keys())
         rows = [dict(zip(names, row, strict=True)) for row in result.all()]
         items, next_cursor = split_page(

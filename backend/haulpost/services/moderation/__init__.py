@@ -1,0 +1,1 @@
+"""What moderators do. Every change is recorded with log.record_action."""
