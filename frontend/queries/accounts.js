@@ -1,5 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useDispatch } from "react-redux";
 
+import { invalidateKeys } from "./mutations";
+import { uploadPhoto } from "./photos";
+import { useQueuedWrites } from "./writeQueue";
+import { useAdapters } from "../context/AdaptersContext";
+import { deleteAccountStore } from "../store";
+import { offlineCopiesCleared } from "../store/offlineCopies";
 import { keepOffline } from "./offlineCopies";
 import { queryKeys } from "./queryKeys";
 import { useSession } from "../context/SessionContext";
@@ -23,11 +30,63 @@ export const useAccountQuery = () =>
  */
 export const useAccount = () => useAccountQuery().data;
 
-export const useUpdateProfileMutation = () => {
+// These show the driver's name or photo, or depend on the driver's qualifications.
+const PROFILE_DEPENDENT_KEYS = [
+	queryKeys.drivers.all,
+	queryKeys.jobs.all,
+	queryKeys.points.all,
+	queryKeys.posts.all,
+];
+
+const useAccountMutation = (mutationFn) => {
 	const queryClient = useQueryClient();
 	return useMutation({
+		mutationFn,
+		// One at a time, so that an earlier response cannot overwrite a later one.
+		scope: { id: "account" },
+		onSuccess: (account) => {
+			queryClient.setQueryData(ACCOUNT_KEY, account);
+			invalidateKeys(queryClient, PROFILE_DEPENDENT_KEYS);
+		},
+	});
+};
+
+export const useUpdateProfileMutation = () =>
+	useAccountMutation(
 		/** @param {Schemas["ProfileUpdateRequest"]} changes */
-		mutationFn: (changes) => httpClient.patch("/me", changes),
-		onSuccess: (account) => queryClient.setQueryData(ACCOUNT_KEY, account),
+		(changes) => httpClient.patch("/me", changes),
+	);
+
+/** Takes a local photo, which it removes afterwards, or null for no photo. */
+export const useSetAvatarMutation = () => {
+	const { photos } = useAdapters();
+	return useAccountMutation(async (photo) => {
+		const upload =
+			photo &&
+			(await uploadPhoto(photos, photo, { purpose: "avatar" }).finally(() => photos.remove(photo)));
+		return httpClient.patch("/me", { avatarPhotoId: upload?.id ?? null });
+	});
+};
+
+export const useChangePasswordMutation = () =>
+	useMutation({
+		/** @param {Schemas["PasswordChangeRequest"]} request */
+		mutationFn: (request) => httpClient.put("/me/password", request),
+	});
+
+/** Also removes what this phone stores for the account, unsent photos included. */
+export const useDeleteAccountMutation = () => {
+	const { session, endSession } = useSession();
+	const { photos, crashReporter } = useAdapters();
+	const dispatch = useDispatch();
+	const queuedWrites = useQueuedWrites();
+	return useMutation({
+		mutationFn: (password) => httpClient.delete("/me", { data: { password } }),
+		onSuccess: async () => {
+			queuedWrites.flatMap((item) => item.photos).forEach((photo) => photos.remove(photo));
+			dispatch(offlineCopiesCleared());
+			await endSession();
+			await deleteAccountStore(session.userId).catch(crashReporter.recordError);
+		},
 	});
 };

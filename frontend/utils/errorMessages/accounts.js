@@ -1,5 +1,6 @@
 export const ACCOUNT_MESSAGES = {
 	invalid_credentials: "That email and password don’t match.",
+	wrong_password: "That isn’t your current password.",
 	email_taken: "That email already has an account. Sign in instead.",
 	unauthenticated: "You’ve been signed out. Sign in again.",
 	account_suspended: "A moderator suspended this account.",
