@@ -2,15 +2,15 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useDispatch } from "react-redux";
 
 import { invalidateKeys } from "./mutations";
+import { keepOffline } from "./offlineCopies";
 import { uploadPhoto } from "./photos";
+import { queryKeys } from "./queryKeys";
 import { useQueuedWrites } from "./writeQueue";
 import { useAdapters } from "../context/AdaptersContext";
-import { deleteAccountStore } from "../store";
-import { offlineCopiesCleared } from "../store/offlineCopies";
-import { keepOffline } from "./offlineCopies";
-import { queryKeys } from "./queryKeys";
 import { useSession } from "../context/SessionContext";
 import { httpClient } from "../services/httpClient";
+import { deleteAccountStore } from "../store";
+import { offlineCopiesCleared } from "../store/offlineCopies";
 
 /** @typedef {import("../services/apiTypes").components["schemas"]} Schemas */
 
@@ -63,7 +63,9 @@ export const useSetAvatarMutation = () => {
 	return useAccountMutation(async (photo) => {
 		const upload =
 			photo &&
-			(await uploadPhoto(photos, photo, { purpose: "avatar" }).finally(() => photos.remove(photo)));
+			(await uploadPhoto(photos, photo, { purpose: "avatar" }).finally(() =>
+				photos.remove(photo),
+			));
 		return httpClient.patch("/me", { avatarPhotoId: upload?.id ?? null });
 	});
 };
@@ -83,7 +85,9 @@ export const useDeleteAccountMutation = () => {
 	return useMutation({
 		mutationFn: (password) => httpClient.delete("/me", { data: { password } }),
 		onSuccess: async () => {
-			queuedWrites.flatMap((item) => item.photos).forEach((photo) => photos.remove(photo));
+			queuedWrites
+				.flatMap((item) => item.photos)
+				.forEach((photo) => photos.remove(photo));
 			dispatch(offlineCopiesCleared());
 			await endSession();
 			await deleteAccountStore(session.userId).catch(crashReporter.recordError);

@@ -82,7 +82,8 @@ export const useManagedLocationQuery = (locationId) =>
 		gcTime: 0,
 	});
 
-export const useSaveLocationMutation = () => useSaveMutation("locations", queryKeys.locations.all);
+export const useSaveLocationMutation = () =>
+	useSaveMutation("locations", queryKeys.locations.all);
 
 export const useManagedSourcesQuery = () =>
 	useQuery({
@@ -95,12 +96,15 @@ export const useManagedSourcesQuery = () =>
 			FETCH_POLL_INTERVAL_MS,
 	});
 
-export const useSaveSourceMutation = () => useSaveMutation("news-sources", queryKeys.news.all);
+export const useSaveSourceMutation = () =>
+	useSaveMutation("news-sources", queryKeys.news.all);
 
-export const useDeleteSourceMutation = () => useDeleteMutation("news-sources", queryKeys.news.all);
+export const useDeleteSourceMutation = () =>
+	useDeleteMutation("news-sources", queryKeys.news.all);
 
 export const useJobListingsQuery = (text) => useModerationList("jobs", { q: text });
 
 export const useSaveListingMutation = () => useSaveMutation("jobs", queryKeys.jobs.all);
 
-export const useDeleteListingMutation = () => useDeleteMutation("jobs", queryKeys.jobs.all);
+export const useDeleteListingMutation = () =>
+	useDeleteMutation("jobs", queryKeys.jobs.all);

@@ -1,4 +1,5 @@
 import { joinDetails } from "./format";
+import { formatHour, getLocalHour } from "./localTime";
 
 // `nightIcon` replaces the sun after dark.
 const CONDITIONS = {
@@ -51,10 +52,8 @@ export const describeCondition = ({ condition, isDay = true }) => {
 };
 
 /** Reads the hour as written, which is the forecast's time zone and not the phone's. */
-export const formatForecastHour = (time) => {
-	const hour = Number(time.slice(11, 13));
-	return NAMED_HOURS[hour] ?? `${hour % 12} ${hour < 12 ? "AM" : "PM"}`;
-};
+export const formatForecastHour = (time) =>
+	NAMED_HOURS[getLocalHour(time)] ?? formatHour(getLocalHour(time));
 
 export const describeWind = ({ windMph, windDirectionDeg }) => {
 	if (windMph === null) {

@@ -2,8 +2,8 @@ from apiflask import APIBlueprint, EmptySchema
 
 from haulpost.middleware.authentication import get_bearer_token, get_current_user
 from haulpost.middleware.rate_limits import limiter
-from haulpost.schemas.account_security import AccountDeletionRequest, PasswordChangeRequest
 from haulpost.models.accounts import User
+from haulpost.schemas.account_security import AccountDeletionRequest, PasswordChangeRequest
 from haulpost.schemas.accounts import AccountResponse, ProfileUpdateRequest
 from haulpost.services import account_deletion, account_security, accounts
 

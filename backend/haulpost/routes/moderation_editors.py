@@ -47,7 +47,9 @@ def create_location(json_data: LocationEditRequest) -> ManagedLocationResponse:
 @blueprint.put("/locations/<uuid:location_id>")
 @blueprint.input(LocationEditRequest)
 @blueprint.output(ManagedLocationResponse)
-def update_location(location_id: uuid.UUID, json_data: LocationEditRequest) -> ManagedLocationResponse:
+def update_location(
+    location_id: uuid.UUID, json_data: LocationEditRequest
+) -> ManagedLocationResponse:
     return editors.save_location(get_current_user(), location_id, json_data)
 
 

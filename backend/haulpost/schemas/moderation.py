@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime, time
+from datetime import datetime
 from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
@@ -99,8 +99,8 @@ class LocationEditRequest(PositionRequest):
     phone: ListedPhoneNumber | None = None
     email: EmailAddress | None = None
     parking_spaces: Annotated[int, Field(ge=0, le=10_000)] | None = None
-    amenities: Annotated[list[Amenity], Field(max_length=len(Amenity))] = []
-    truck_makes: Annotated[list[TruckMake], Field(max_length=len(TruckMake))] = []
+    amenities: Annotated[list[Amenity], Field(max_length=len(Amenity), default_factory=list)]
+    truck_makes: Annotated[list[TruckMake], Field(max_length=len(TruckMake), default_factory=list)]
     weekly_hours: WeeklyHours | None = None
     is_hidden: bool = False
 

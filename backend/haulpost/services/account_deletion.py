@@ -7,7 +7,19 @@ or sets null. The purge adds what a cascade cannot reach.
 import uuid
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, exists, func, literal_column, select, union_all, update
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    exists,
+    func,
+    literal_column,
+    select,
+    union_all,
+    update,
+)
 
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User
@@ -95,12 +107,12 @@ def _delete_reports_about(user_id: uuid.UUID) -> None:
 
 def _delete_stored_responses_about(user_id: uuid.UUID) -> None:
     """The responses kept for other drivers' retries may describe this driver."""
-    names_driver = IdempotencyRecord.body.like(f"%{user_id}%".encode())
+    names_driver = IdempotencyRecord.body.bool_op("LIKE")(f"%{user_id}%".encode())
     db.session.execute(delete(IdempotencyRecord).where(names_driver))
 
 
 def _clear_hosted_meetups(user_id: uuid.UUID) -> None:
-    """Remove the meetups' titles from their group chats, and tell the drivers who still meant to come."""
+    """Rename the meetups' group chats, and tell the drivers who were going."""
     meetup_ids = select(Meetup.id).where(Meetup.host_id == user_id)
     db.session.execute(
         update(Conversation)

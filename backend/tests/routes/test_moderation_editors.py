@@ -106,7 +106,9 @@ def test_saved_source_is_fetched_and_shows_the_result(moderator, providers):
     providers.feeds = FeedClient(resolve_loopback_address)
     with run_loopback_server() as server:
         server.replies["/feed"] = Reply(b"<html></html>")
-        moderator.post("/moderation/news-sources", json={"name": "A", "feedUrl": f"{server.url}/feed"})
+        moderator.post(
+            "/moderation/news-sources", json={"name": "A", "feedUrl": f"{server.url}/feed"}
+        )
 
         run_due_tasks()
 
@@ -117,7 +119,9 @@ def test_saved_source_is_fetched_and_shows_the_result(moderator, providers):
 def test_feed_url_of_another_source_is_refused(moderator):
     body = {"name": "Copy", "feedUrl": NewsSourceFactory().feed_url}
 
-    assert moderator.post("/moderation/news-sources", json=body).json["code"] == "duplicate_feed_url"
+    assert (
+        moderator.post("/moderation/news-sources", json=body).json["code"] == "duplicate_feed_url"
+    )
 
 
 def test_deleted_source_leaves_the_filter(moderator, client):
@@ -135,7 +139,9 @@ def test_created_job_is_found_by_drivers(moderator, client):
 
 
 def test_expired_job_is_listed_for_moderators(moderator):
-    moderator.put(f"/moderation/jobs/{JobFactory().id}", json={**JOB, "expiresAt": "2020-01-01T00:00Z"})
+    moderator.put(
+        f"/moderation/jobs/{JobFactory().id}", json={**JOB, "expiresAt": "2020-01-01T00:00Z"}
+    )
 
     assert len(moderator.get("/moderation/jobs?q=reefer").json["items"]) == 1
 

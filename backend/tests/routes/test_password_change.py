@@ -13,7 +13,9 @@ def test_only_the_new_password_signs_in(client, anonymous_client, driver):
     change_password(client)
 
     status_codes = [
-        anonymous_client.post("/auth/login", json={"email": driver.email, "password": password}).status_code
+        anonymous_client.post(
+            "/auth/login", json={"email": driver.email, "password": password}
+        ).status_code
         for password in (PASSWORD, NEW_PASSWORD)
     ]
     assert status_codes == [401, 200]

@@ -39,7 +39,9 @@ def call_api(client, method, path, body=None, **options):
 def create_active_driver():
     get_providers().routing = FakeRoutingProvider()
     get_providers().weather = FakeWeatherProvider()
-    user = UserFactory(email=f"{MARKER.lower()}@example.com", display_name=MARKER, verification="none")
+    user = UserFactory(
+        email=f"{MARKER.lower()}@example.com", display_name=MARKER, verification="none"
+    )
     friend = UserFactory()
     driver = ActiveDriver(user, create_client(user), create_client(friend), {})
     _set_up_profile(driver)
@@ -52,7 +54,9 @@ def create_active_driver():
 def _set_up_profile(driver):
     client = driver.client
     verification_id = upload_photo(client, path="/verifications").json["id"]
-    call_api(create_moderator_client(), "POST", f"/moderation/verifications/{verification_id}/approve")
+    call_api(
+        create_moderator_client(), "POST", f"/moderation/verifications/{verification_id}/approve"
+    )
     avatar_id = upload_photo(client, purpose="avatar").json["id"]
     call_api(client, "PATCH", "/me", {"avatarPhotoId": avatar_id, "nearbyVisible": True})
     call_api(client, "PUT", "/me/position", POSITION)
@@ -70,7 +74,11 @@ def _use_feed(driver, friend):
     call_api(client, "PUT", f"{friend_post_path}/like")
     comment = call_api(client, "POST", f"{friend_post_path}/comments", {"text": MARKER})
     call_api(client, "POST", f"{friend_post_path}/reports", {"reason": MARKER})
-    for path in (f"/posts/{own_post['id']}", f"{friend_post_path}/comments/{comment['id']}", f"/drivers/{driver.user.id}"):
+    for path in (
+        f"/posts/{own_post['id']}",
+        f"{friend_post_path}/comments/{comment['id']}",
+        f"/drivers/{driver.user.id}",
+    ):
         send_reports(f"{path}/reports", reason=f"About {MARKER}")
 
 
@@ -98,7 +106,9 @@ def _meet_and_chat(driver, friend):
     meetup = {**POSITION, "startsAt": get_current_time() + timedelta(days=2)}
     invitation = {**meetup, "title": "Lunch", "inviteeIds": [driver.user.id]}
     call_api(friend_client, "POST", "/meetups", invitation, headers={"Idempotency-Key": "meetup"})
-    hosted = call_api(client, "POST", "/meetups", {**meetup, "title": MARKER, "inviteeIds": [friend.id]})
+    hosted = call_api(
+        client, "POST", "/meetups", {**meetup, "title": MARKER, "inviteeIds": [friend.id]}
+    )
     call_api(friend_client, "PUT", f"/meetups/{hosted['id']}/response", {"response": "going"})
     group = call_api(client, "PUT", f"/meetups/{hosted['id']}/conversation")
     direct = call_api(client, "PUT", f"/conversations/direct/{friend.id}")
@@ -106,5 +116,9 @@ def _meet_and_chat(driver, friend):
         path = f"/conversations/{conversation['id']}/messages"
         call_api(client, "POST", path, {"clientId": conversation["id"], "body": MARKER})
     photo_id = upload_photo(client, purpose="message").json["id"]
-    message = call_api(client, "POST", path, {"clientId": "photo", "type": "image", "photoId": photo_id})
-    driver.ids.update(meetup_id=hosted["id"], conversation_id=direct["id"], message_id=message["id"])
+    message = call_api(
+        client, "POST", path, {"clientId": "photo", "type": "image", "photoId": photo_id}
+    )
+    driver.ids.update(
+        meetup_id=hosted["id"], conversation_id=direct["id"], message_id=message["id"]
+    )

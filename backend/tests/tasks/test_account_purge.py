@@ -156,7 +156,9 @@ def test_leaderboard_keeps_the_score_without_the_driver(client, other_client):
 
     delete_and_purge(client)
 
-    assert other_client.get("/leaderboard").json["items"] == [{"rank": 1, "points": 5, "user": None}]
+    assert other_client.get("/leaderboard").json["items"] == [
+        {"rank": 1, "points": 5, "user": None}
+    ]
 
 
 def test_hidden_post_returns_when_its_last_reporter_is_purged(other_client):

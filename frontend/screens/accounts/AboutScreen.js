@@ -17,11 +17,31 @@ const CREDITS = [
 		subtitle: "Roads, limits and stops · ODbL",
 		url: "https://www.openstreetmap.org/copyright",
 	},
-	{ title: "© Mapbox, © Maxar", subtitle: "Maps and satellite", url: "https://www.mapbox.com/about/maps/" },
-	{ title: "Open-Meteo", subtitle: "Weather · CC BY 4.0", url: "https://open-meteo.com/" },
-	{ title: "GeoNames", subtitle: "Cities and ZIP codes · CC BY 4.0", url: "https://www.geonames.org/" },
-	{ title: "US Department of Transportation", subtitle: "Public truck parking", url: "https://www.bts.gov/ntad" },
-	{ title: "All The Places", subtitle: "Chain locations · CC0", url: "https://www.alltheplaces.xyz/" },
+	{
+		title: "© Mapbox, © Maxar",
+		subtitle: "Maps and satellite",
+		url: "https://www.mapbox.com/about/maps/",
+	},
+	{
+		title: "Open-Meteo",
+		subtitle: "Weather · CC BY 4.0",
+		url: "https://open-meteo.com/",
+	},
+	{
+		title: "GeoNames",
+		subtitle: "Cities and ZIP codes · CC BY 4.0",
+		url: "https://www.geonames.org/",
+	},
+	{
+		title: "US Department of Transportation",
+		subtitle: "Public truck parking",
+		url: "https://www.bts.gov/ntad",
+	},
+	{
+		title: "All The Places",
+		subtitle: "Chain locations · CC0",
+		url: "https://www.alltheplaces.xyz/",
+	},
 	{
 		title: "Overture Maps Foundation",
 		subtitle: "Shops and services · CDLA Permissive 2.0",

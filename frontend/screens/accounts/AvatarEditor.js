@@ -49,7 +49,11 @@ export const AvatarEditor = ({ account }) => {
 				onClose={() => setIsMenuOpen(false)}
 				items={[
 					{ label: "Take a photo", icon: "camera", onPress: () => choosePhoto("camera") },
-					{ label: "Choose from photos", icon: "images", onPress: () => choosePhoto("library") },
+					{
+						label: "Choose from photos",
+						icon: "images",
+						onPress: () => choosePhoto("library"),
+					},
 					account.avatarUrl && {
 						label: "Remove photo",
 						icon: "trash",

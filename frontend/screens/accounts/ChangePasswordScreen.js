@@ -8,7 +8,11 @@ import { useChangePasswordMutation } from "../../queries/accounts";
 import { createTextRules, getConstraints } from "../../utils/validation";
 
 const SCHEMA_NAME = "PasswordChangeRequest";
-const NEW_PASSWORD_RULES = createTextRules(SCHEMA_NAME, "newPassword", "Choose a new password.");
+const NEW_PASSWORD_RULES = createTextRules(
+	SCHEMA_NAME,
+	"newPassword",
+	"Choose a new password.",
+);
 const { minLength } = getConstraints(SCHEMA_NAME, "newPassword");
 
 export const ChangePasswordScreen = () => {

@@ -1,7 +1,12 @@
 import { useForm } from "react-hook-form";
 
 import { AvatarEditor } from "./AvatarEditor";
-import { buildProfileRequest, CareerFields, getProfileFormValues, IdentityFields } from "./ProfileFields";
+import {
+	buildProfileRequest,
+	CareerFields,
+	getProfileFormValues,
+	IdentityFields,
+} from "./ProfileFields";
 import { FormScreen } from "../../components/FormScreen";
 import { useAccount, useUpdateProfileMutation } from "../../queries/accounts";
 

@@ -1,5 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
-
 import { AppText } from "../../components/AppText";
 import { toggleValue } from "../../components/fields/ChoiceField";
 import { SwitchField } from "../../components/fields/SwitchField";
@@ -9,7 +7,7 @@ import { Screen } from "../../components/Screen";
 import { useSnackbar } from "../../components/Snackbar";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useAccount, useUpdateProfileMutation } from "../../queries/accounts";
-import { queryKeys } from "../../queries/queryKeys";
+import { usePushRegistrationQuery, useRequestPushPermission } from "../../queries/push";
 
 const GROUPS = {
 	messages: { label: "Messages", description: "Chats and groups", icon: "chatbubbles" },
@@ -26,7 +24,12 @@ const GROUPS = {
 		tone: "error",
 	},
 	comments: { label: "Comments", description: "On your posts", icon: "chatbox" },
-	badges: { label: "Badges", description: "When you earn one", icon: "ribbon", tone: "warning" },
+	badges: {
+		label: "Badges",
+		description: "When you earn one",
+		icon: "ribbon",
+		tone: "warning",
+	},
 	account: {
 		label: "Account",
 		description: "Verification and moderation",
@@ -36,18 +39,14 @@ const GROUPS = {
 };
 
 const PermissionNotice = () => {
-	const { push, systemSettings } = useAdapters();
-	const { data: status, refetch } = useQuery({
-		queryKey: queryKeys.notifications.part("permission"),
-		queryFn: () => push.getPermissionStatus({ shouldAsk: false }),
-		networkMode: "always",
-		staleTime: 0,
-	});
+	const { systemSettings } = useAdapters();
+	const status = usePushRegistrationQuery().data;
+	const requestPermission = useRequestPushPermission();
 	const actions = {
 		denied: { label: "Open settings", onPress: systemSettings.open },
 		undetermined: {
 			label: "Allow notifications",
-			onPress: () => push.getPermissionStatus({ shouldAsk: true }).then(() => refetch()),
+			onPress: requestPermission,
 		},
 	};
 	return (
@@ -66,7 +65,9 @@ export const NotificationSettingsScreen = () => {
 	const account = useAccount();
 	const updateProfile = useUpdateProfileMutation();
 	const { showError } = useSnackbar();
-	const { mutedNotificationGroups } = updateProfile.isPending ? updateProfile.variables : account;
+	const { mutedNotificationGroups } = updateProfile.isPending
+		? updateProfile.variables
+		: account;
 
 	const toggleGroup = (group) =>
 		updateProfile.mutate(

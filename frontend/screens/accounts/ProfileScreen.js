@@ -1,6 +1,5 @@
-import { NearbySwitch } from "./NearbySwitch";
 import { ProfileHeader } from "./ProfileHeader";
-import { ModerationRow, SignOutRow, ThemeRow } from "./SettingRows";
+import { ModerationRow, NearbyRow, SignOutRow, ThemeRow } from "./SettingRows";
 import { Button } from "../../components/Button";
 import { ListRow } from "../../components/ListRow";
 import { PanelList } from "../../components/Panel";
@@ -12,7 +11,11 @@ import { useQueuedWrites } from "../../queries/writeQueue";
 import { formatCount, joinDetails } from "../../utils/format";
 
 const VERIFICATION_ROWS = {
-	none: { icon: "card", tone: "warning", subtitle: "Not verified. Unlocks friends and chat." },
+	none: {
+		icon: "card",
+		tone: "warning",
+		subtitle: "Not verified. Unlocks friends and chat.",
+	},
 	pending: { icon: "time", tone: "warning", subtitle: "Waiting for a moderator" },
 	verified: { icon: "check-decagram", tone: "success", subtitle: "Verified" },
 	rejected: { icon: "alert-circle", tone: "error", subtitle: "We need another photo" },
@@ -71,8 +74,13 @@ export const ProfileScreen = ({ navigation }) => {
 			</PanelList>
 			<SectionLabel label="Privacy" />
 			<PanelList>
-				<NearbySwitch account={account} />
-				<ListRow icon="ban" tone="error" title="Blocked drivers" onPress={linkTo("BlockedDrivers")} />
+				<NearbyRow />
+				<ListRow
+					icon="ban"
+					tone="error"
+					title="Blocked drivers"
+					onPress={linkTo("BlockedDrivers")}
+				/>
 			</PanelList>
 			<SectionLabel label="App" />
 			<PanelList>
@@ -87,10 +95,16 @@ export const ProfileScreen = ({ navigation }) => {
 					icon="cloud-upload"
 					tone={unsentCount > 0 ? "warning" : "success"}
 					title="Unsent items"
-					subtitle={unsentCount > 0 ? formatCount(unsentCount, "item") : "Everything is sent"}
+					subtitle={
+						unsentCount > 0 ? formatCount(unsentCount, "item") : "Everything is sent"
+					}
 					onPress={linkTo("WriteQueue")}
 				/>
-				<ListRow icon="information-circle" title="About Haulpost" onPress={linkTo("About")} />
+				<ListRow
+					icon="information-circle"
+					title="About Haulpost"
+					onPress={linkTo("About")}
+				/>
 			</PanelList>
 			<SectionLabel label="Account" />
 			<PanelList>

@@ -2,9 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useConfirmation } from "../../components/Confirmation";
+import { SwitchField } from "../../components/fields/SwitchField";
 import { ListRow } from "../../components/ListRow";
 import { MenuSheet } from "../../components/MenuSheet";
 import { useAppearanceSetting } from "../../context/PaletteContext";
+import { useNearbyVisibility } from "../../hooks/useNearbyVisibility";
 import { useSignOutMutation } from "../../queries/auth";
 import { useModerationSummaryQuery } from "../../queries/moderation";
 import { useQueuedWrites } from "../../queries/writeQueue";
@@ -26,9 +28,26 @@ export const ModerationRow = () => {
 			tone="warning"
 			title="Moderation"
 			subtitle={
-				waitingCount > 0 ? `${formatCount(waitingCount, "item")} waiting` : "Queues and editors"
+				waitingCount > 0
+					? `${formatCount(waitingCount, "item")} waiting`
+					: "Queues and editors"
 			}
 			onPress={() => navigation.navigate("Moderation")}
+		/>
+	);
+};
+
+export const NearbyRow = () => {
+	const { isVisible, isSaving, setVisible } = useNearbyVisibility();
+	return (
+		<SwitchField
+			icon="radio"
+			tone="success"
+			label="Show me in Nearby"
+			description="To about a mile, never exact"
+			disabled={isSaving}
+			value={isVisible}
+			onChange={setVisible}
 		/>
 	);
 };
@@ -77,5 +96,7 @@ export const SignOutRow = () => {
 		}
 	};
 
-	return <ListRow icon="log-out" tone="neutral" title="Sign out" onPress={confirmSignOut} />;
+	return (
+		<ListRow icon="log-out" tone="neutral" title="Sign out" onPress={confirmSignOut} />
+	);
 };

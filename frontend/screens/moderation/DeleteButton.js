@@ -32,5 +32,12 @@ export const DeleteButton = ({ noun, consequence, form, onDelete }) => {
 		}
 	};
 
-	return <IconButton icon="trash" tone="error" label={`Delete this ${noun}`} onPress={confirmDeletion} />;
+	return (
+		<IconButton
+			icon="trash"
+			tone="error"
+			label={`Delete this ${noun}`}
+			onPress={confirmDeletion}
+		/>
+	);
 };

@@ -6,7 +6,6 @@ import {
 	DAY_NAMES,
 	describePeriods,
 	fillWeek,
-	formatClockTime,
 	getDayMode,
 	getWeekMode,
 	OFFICE_DAY,
@@ -21,11 +20,24 @@ import { PanelList } from "../../components/Panel";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Column, Row } from "../../components/Stacks";
 import { useAdapters } from "../../context/AdaptersContext";
+import { formatTimeOfDay } from "../../utils/localTime";
 import { listOptions } from "../../utils/options";
 
-const WEEK_MODES = listOptions({ unknown: "Unknown", always: "24/7", custom: "Set hours" });
-const WEEKS_BY_MODE = { unknown: null, always: fillWeek([WHOLE_DAY]), custom: fillWeek([OFFICE_DAY]) };
-const DAY_MODES = listOptions({ closed: "Closed", allDay: "24 hours", custom: "Open times" });
+const WEEK_MODES = listOptions({
+	unknown: "Unknown",
+	always: "24/7",
+	custom: "Set hours",
+});
+const WEEKS_BY_MODE = {
+	unknown: null,
+	always: fillWeek([WHOLE_DAY]),
+	custom: fillWeek([OFFICE_DAY]),
+};
+const DAY_MODES = listOptions({
+	closed: "Closed",
+	allDay: "24 hours",
+	custom: "Open times",
+});
 const PERIODS_BY_MODE = { closed: [], allDay: [WHOLE_DAY], custom: [OFFICE_DAY] };
 const EVENING = { opens: "18:00", closes: "22:00" };
 const MAX_PERIOD_COUNT = 3;
@@ -44,11 +56,18 @@ const PeriodFields = ({ period, onChange, onRemove }) => {
 						key={edge}
 						isFlexible
 						label={label}
-						text={formatClockTime(period[edge])}
+						text={formatTimeOfDay(period[edge])}
 						onPress={() => setOpenEdge(openEdge === edge ? null : edge)}
 					/>
 				))}
-				{onRemove && <IconButton variant="plain" icon="close" label="Remove these times" onPress={onRemove} />}
+				{onRemove && (
+					<IconButton
+						variant="plain"
+						icon="close"
+						label="Remove these times"
+						onPress={onRemove}
+					/>
+				)}
 			</Row>
 			{openEdge && (
 				<DatePicker
@@ -77,12 +96,23 @@ const DayEditor = ({ periods, onChange, onCopyToWeek }) => {
 					<PeriodFields
 						key={index}
 						period={period}
-						onChange={(changed) => onChange(periods.map((other) => (other === period ? changed : other)))}
-						onRemove={periods.length > 1 && (() => onChange(periods.filter((other) => other !== period)))}
+						onChange={(changed) =>
+							onChange(periods.map((other) => (other === period ? changed : other)))
+						}
+						onRemove={
+							periods.length > 1 &&
+							(() => onChange(periods.filter((other) => other !== period)))
+						}
 					/>
 				))}
 			<Row isWrapping gap={8}>
-				<Button isCompact variant="secondary" label="Use every day" style={styles.action} onPress={onCopyToWeek} />
+				<Button
+					isCompact
+					variant="secondary"
+					label="Use every day"
+					style={styles.action}
+					onPress={onCopyToWeek}
+				/>
 				{mode === "custom" && periods.length < MAX_PERIOD_COUNT && (
 					<Button
 						isCompact
@@ -102,7 +132,11 @@ export const HoursField = ({ value: week, onChange, error }) => {
 	const [openIndex, setOpenIndex] = useState(null);
 	const mode = getWeekMode(week);
 	return (
-		<FieldFrame label="Hours" error={error} hint={mode === "custom" && "In the location’s own time zone."}>
+		<FieldFrame
+			label="Hours"
+			error={error}
+			hint={mode === "custom" && "In the location’s own time zone."}
+		>
 			<SegmentedControl
 				options={WEEK_MODES}
 				value={mode}
@@ -122,7 +156,11 @@ export const HoursField = ({ value: week, onChange, error }) => {
 								<DayEditor
 									periods={periods}
 									onChange={(changed) =>
-										onChange(week.map((other, otherIndex) => (otherIndex === index ? changed : other)))
+										onChange(
+											week.map((other, otherIndex) =>
+												otherIndex === index ? changed : other,
+											),
+										)
 									}
 									onCopyToWeek={() => onChange(fillWeek(periods))}
 								/>

@@ -7,15 +7,27 @@ import { ChoiceField } from "../../components/fields/ChoiceField";
 import { DateTimeField } from "../../components/fields/DateTimeField";
 import { FormField } from "../../components/fields/FormField";
 import { FormScreen } from "../../components/FormScreen";
-import { useDeleteListingMutation, useSaveListingMutation } from "../../queries/moderation";
+import {
+	useDeleteListingMutation,
+	useSaveListingMutation,
+} from "../../queries/moderation";
 import { ENDORSEMENT_LABELS, JOB_TYPE_LABELS } from "../../utils/drivers";
 import { listOptions } from "../../utils/options";
-import { createNumberRules, createTextRules, parseWholeNumber } from "../../utils/validation";
+import {
+	createNumberRules,
+	createTextRules,
+	parseWholeNumber,
+} from "../../utils/validation";
 
 const SCHEMA_NAME = "JobRequest";
 const DEFAULT_OPEN_DAY_COUNT = 30;
 const TEXT_FIELDS = [
-	{ name: "title", label: "Title", placeholder: "Regional dry van", nextField: "employer" },
+	{
+		name: "title",
+		label: "Title",
+		placeholder: "Regional dry van",
+		nextField: "employer",
+	},
 	{ name: "employer", label: "Employer", autoCapitalize: "words", nextField: "region" },
 	{ name: "region", label: "Region", placeholder: "Midwest", nextField: "payText" },
 	{ name: "payText", label: "Pay", placeholder: "68–74¢ a mile", nextField: "applyUrl" },
@@ -50,7 +62,9 @@ export const JobEditorScreen = ({ route }) => {
 			form={form}
 			submitLabel="Save job"
 			savedMessage="Job saved"
-			onSubmit={(values) => saveListing.mutateAsync({ id: job?.id, ...buildRequest(values) })}
+			onSubmit={(values) =>
+				saveListing.mutateAsync({ id: job?.id, ...buildRequest(values) })
+			}
 			headerActions={
 				job && (
 					<DeleteButton
@@ -66,11 +80,20 @@ export const JobEditorScreen = ({ route }) => {
 				<FormField
 					key={field.name}
 					form={form}
-					rules={createTextRules(SCHEMA_NAME, field.name, `Enter the ${field.label.toLowerCase()}.`)}
+					rules={createTextRules(
+						SCHEMA_NAME,
+						field.name,
+						`Enter the ${field.label.toLowerCase()}.`,
+					)}
 					{...field}
 				/>
 			))}
-			<FormField form={form} name="applyUrl" label="Application page" {...URL_FIELD_PROPS} />
+			<FormField
+				form={form}
+				name="applyUrl"
+				label="Application page"
+				{...URL_FIELD_PROPS}
+			/>
 			<FormField
 				as={ChoiceField}
 				form={form}
@@ -95,7 +118,13 @@ export const JobEditorScreen = ({ route }) => {
 				label="Required endorsements"
 				options={listOptions(ENDORSEMENT_LABELS)}
 			/>
-			<FormField as={DateTimeField} form={form} name="expiresAt" dateLabel="Expires" timeLabel="At" />
+			<FormField
+				as={DateTimeField}
+				form={form}
+				name="expiresAt"
+				dateLabel="Expires"
+				timeLabel="At"
+			/>
 			<FormField
 				multiline
 				form={form}

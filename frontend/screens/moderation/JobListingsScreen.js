@@ -12,7 +12,8 @@ import { useJobListingsQuery } from "../../queries/moderation";
 import { joinDetails } from "../../utils/format";
 
 const getClosedReason = (job) =>
-	(isPast(new Date(job.expiresAt)) && "Expired") || (isFuture(new Date(job.postedAt)) && "Not posted yet");
+	(isPast(new Date(job.expiresAt)) && "Expired") ||
+	(isFuture(new Date(job.postedAt)) && "Not posted yet");
 
 export const JobListingsScreen = ({ navigation }) => {
 	const [text, setText] = useState("");
@@ -41,8 +42,18 @@ export const JobListingsScreen = ({ navigation }) => {
 				query={query}
 				renderItem={renderListing}
 				placeholder={{ shape: "row" }}
-				header={<SearchField placeholder="Title, employer or region" value={text} onChange={setText} />}
-				empty={{ icon: "briefcase", title: "No listing found", message: "Try another word, or post a job." }}
+				header={
+					<SearchField
+						placeholder="Title, employer or region"
+						value={text}
+						onChange={setText}
+					/>
+				}
+				empty={{
+					icon: "briefcase",
+					title: "No listing found",
+					message: "Try another word, or post a job.",
+				}}
 			/>
 		</Screen>
 	);

@@ -10,10 +10,17 @@ import { FormScreen } from "../../components/FormScreen";
 import { PanelList } from "../../components/Panel";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { useManagedLocationQuery, useSaveLocationMutation } from "../../queries/moderation";
+import {
+	useManagedLocationQuery,
+	useSaveLocationMutation,
+} from "../../queries/moderation";
 import { AMENITIES, LOCATION_TYPES, TRUCK_MAKE_LABELS } from "../../utils/locations";
 import { listOptions } from "../../utils/options";
-import { createNumberRules, createTextRules, parseWholeNumber } from "../../utils/validation";
+import {
+	createNumberRules,
+	createTextRules,
+	parseWholeNumber,
+} from "../../utils/validation";
 
 const SCHEMA_NAME = "LocationEditRequest";
 const SPACE_RULES = createNumberRules(SCHEMA_NAME, "parkingSpaces", "spaces");
@@ -31,13 +38,19 @@ const OPTIONAL_TEXT_FIELDS = {
 const OPTIONAL_TEXT_NAMES = Object.keys(OPTIONAL_TEXT_FIELDS);
 
 const listDescribedOptions = (descriptions) =>
-	Object.entries(descriptions).map(([value, { label, icon }]) => ({ value, label, icon }));
+	Object.entries(descriptions).map(([value, { label, icon }]) => ({
+		value,
+		label,
+		icon,
+	}));
 
 const getFormValues = (location) => ({
 	name: location?.name ?? "",
 	type: location?.type ?? null,
 	position: location ? { lat: location.lat, lng: location.lng } : null,
-	...Object.fromEntries(OPTIONAL_TEXT_NAMES.map((name) => [name, location?.[name] ?? ""])),
+	...Object.fromEntries(
+		OPTIONAL_TEXT_NAMES.map((name) => [name, location?.[name] ?? ""]),
+	),
 	parkingSpaces: String(location?.parkingSpaces ?? ""),
 	weeklyHours: location?.weeklyHours ?? null,
 	amenities: location?.amenities ?? [],
@@ -46,12 +59,19 @@ const getFormValues = (location) => ({
 });
 
 /** Unchanged hours are left out, which keeps holiday rules that the editor cannot show. */
-const buildRequest = ({ position, weeklyHours, parkingSpaces, ...values }, initialValues) => ({
+const buildRequest = (
+	{ position, weeklyHours, parkingSpaces, ...values },
+	initialValues,
+) => ({
 	...values,
 	...position,
-	...Object.fromEntries(OPTIONAL_TEXT_NAMES.map((name) => [name, values[name].trim() || null])),
+	...Object.fromEntries(
+		OPTIONAL_TEXT_NAMES.map((name) => [name, values[name].trim() || null]),
+	),
 	parkingSpaces: parkingSpaces.trim() === "" ? null : parseWholeNumber(parkingSpaces),
-	...(JSON.stringify(weeklyHours) !== JSON.stringify(initialValues.weeklyHours) && { weeklyHours }),
+	...(JSON.stringify(weeklyHours) !== JSON.stringify(initialValues.weeklyHours) && {
+		weeklyHours,
+	}),
 });
 
 const LocationForm = ({ location }) => {
@@ -64,7 +84,10 @@ const LocationForm = ({ location }) => {
 			submitLabel="Save location"
 			savedMessage="Location saved"
 			onSubmit={(values) =>
-				saveLocation.mutateAsync({ id: location?.id, ...buildRequest(values, form.formState.defaultValues) })
+				saveLocation.mutateAsync({
+					id: location?.id,
+					...buildRequest(values, form.formState.defaultValues),
+				})
 			}
 		>
 			<FormField
@@ -83,7 +106,12 @@ const LocationForm = ({ location }) => {
 				placeholder="Choose a type"
 				options={listDescribedOptions(LOCATION_TYPES)}
 			/>
-			<FormField as={PinField} form={form} name="position" rules={{ required: "Drop a pin on the map." }} />
+			<FormField
+				as={PinField}
+				form={form}
+				name="position"
+				rules={{ required: "Drop a pin on the map." }}
+			/>
 			{OPTIONAL_TEXT_NAMES.map((name, index) => (
 				<FormField
 					key={name}

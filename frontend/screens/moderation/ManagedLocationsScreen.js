@@ -17,8 +17,16 @@ import { listOptions } from "../../utils/options";
 
 const VIEWS = listOptions({ listed: "Listed", hidden: "Hidden" });
 const EMPTY_STATES = {
-	listed: { icon: "search", title: "No location found", message: "Check the spelling, or add it." },
-	hidden: { icon: "eye", title: "Nothing is hidden", message: "Hide a location from its editor." },
+	listed: {
+		icon: "search",
+		title: "No location found",
+		message: "Check the spelling, or add it.",
+	},
+	hidden: {
+		icon: "eye",
+		title: "Nothing is hidden",
+		message: "Hide a location from its editor.",
+	},
 };
 
 export const ManagedLocationsScreen = ({ navigation }) => {
@@ -26,7 +34,11 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 	const [text, setText] = useState("");
 	const { place } = useDriverPlace();
 	const queries = {
-		listed: useLocationsQuery({ q: useDebouncedValue(text.trim()), lat: place?.lat, lng: place?.lng }),
+		listed: useLocationsQuery({
+			q: useDebouncedValue(text.trim()),
+			lat: place?.lat,
+			lng: place?.lng,
+		}),
 		hidden: useHiddenLocationsQuery(),
 	};
 
@@ -39,7 +51,9 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 					tone={tone}
 					title={location.name}
 					subtitle={joinDetails(label, location.address)}
-					onPress={() => navigation.navigate("LocationEditor", { locationId: location.id })}
+					onPress={() =>
+						navigation.navigate("LocationEditor", { locationId: location.id })
+					}
 				/>
 			</PanelList>
 		);
@@ -49,7 +63,13 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 		<Screen
 			title="Locations"
 			isScrollable={false}
-			footer={<Button icon="add" label="Add a location" onPress={() => navigation.navigate("LocationEditor")} />}
+			footer={
+				<Button
+					icon="add"
+					label="Add a location"
+					onPress={() => navigation.navigate("LocationEditor")}
+				/>
+			}
 		>
 			<PagedList
 				query={queries[view]}
@@ -60,7 +80,11 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 					<>
 						<SegmentedControl options={VIEWS} value={view} onChange={setView} />
 						{view === "listed" && (
-							<SearchField placeholder="Name, brand or town" value={text} onChange={setText} />
+							<SearchField
+								placeholder="Name, brand or town"
+								value={text}
+								onChange={setText}
+							/>
 						)}
 					</>
 				}

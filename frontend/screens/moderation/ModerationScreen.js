@@ -20,7 +20,9 @@ const QueueTile = ({ icon, tone, title, count, onPress }) => (
 	<Panel onPress={onPress} style={styles.tile}>
 		<Row style={styles.figure}>
 			<IconTile icon={icon} tone={tone} />
-			<AppText variant="figure">{count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : (count ?? "–")}</AppText>
+			<AppText variant="figure">
+				{count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : (count ?? "–")}
+			</AppText>
 		</Row>
 		<Column gap={1}>
 			<AppText variant="button">{title}</AppText>
@@ -75,7 +77,9 @@ export const ModerationScreen = ({ navigation }) => {
 					tone={failingCount > 0 ? "error" : "warning"}
 					title="News sources"
 					subtitle={
-						failingCount > 0 ? `${formatCount(failingCount, "feed")} failing` : "Feeds and their last check"
+						failingCount > 0
+							? `${formatCount(failingCount, "feed")} failing`
+							: "Feeds and their last check"
 					}
 					onPress={linkTo("NewsSources")}
 				/>
@@ -89,7 +93,12 @@ export const ModerationScreen = ({ navigation }) => {
 			</PanelList>
 			<SectionLabel label="Records" />
 			<PanelList>
-				<ListRow icon="ban" tone="error" title="Suspended drivers" onPress={linkTo("SuspendedDrivers")} />
+				<ListRow
+					icon="ban"
+					tone="error"
+					title="Suspended drivers"
+					onPress={linkTo("SuspendedDrivers")}
+				/>
 				<ListRow
 					icon="time"
 					tone="neutral"

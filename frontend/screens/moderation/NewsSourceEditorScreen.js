@@ -9,7 +9,11 @@ import { PanelList } from "../../components/Panel";
 import { useDeleteSourceMutation, useSaveSourceMutation } from "../../queries/moderation";
 import { createTextRules } from "../../utils/validation";
 
-const NAME_RULES = createTextRules("NewsSourceRequest", "name", "Enter the publisher’s name.");
+const NAME_RULES = createTextRules(
+	"NewsSourceRequest",
+	"name",
+	"Enter the publisher’s name.",
+);
 
 export const NewsSourceEditorScreen = ({ route }) => {
 	const { id, name = "", feedUrl = "", active = true } = route.params?.source ?? {};

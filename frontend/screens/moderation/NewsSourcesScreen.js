@@ -28,14 +28,28 @@ const describeSource = ({ active, lastFetchResult, lastFetchedAt }) => {
 	}
 	const age = formatAge(lastFetchedAt);
 	return lastFetchResult === "ok"
-		? { icon: "checkmark-circle", tone: "success", status: joinDetails("Working", `checked ${age}`) }
-		: { icon: "warning", tone: "error", status: joinDetails(FAILURE_LABELS[lastFetchResult], age) };
+		? {
+				icon: "checkmark-circle",
+				tone: "success",
+				status: joinDetails("Working", `checked ${age}`),
+			}
+		: {
+				icon: "warning",
+				tone: "error",
+				status: joinDetails(FAILURE_LABELS[lastFetchResult], age),
+			};
 };
 
 const SourceRow = ({ source, onPress }) => {
 	const { icon, tone, status } = describeSource(source);
 	return (
-		<ListRow icon={icon} tone={tone} title={source.name} subtitle={getHostName(source.feedUrl)} onPress={onPress}>
+		<ListRow
+			icon={icon}
+			tone={tone}
+			title={source.name}
+			subtitle={getHostName(source.feedUrl)}
+			onPress={onPress}
+		>
 			<AppText variant="tag" tone={tone} style={styles.status}>
 				{status}
 			</AppText>
@@ -64,7 +78,11 @@ export const NewsSourcesScreen = ({ navigation }) => {
 				{(sources) => (
 					<PanelList>
 						{sources.map((source) => (
-							<SourceRow key={source.id} source={source} onPress={() => openEditor(source)} />
+							<SourceRow
+								key={source.id}
+								source={source}
+								onPress={() => openEditor(source)}
+							/>
 						))}
 					</PanelList>
 				)}

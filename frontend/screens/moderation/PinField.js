@@ -29,7 +29,14 @@ export const PinField = ({ value, onChange, error }) => {
 					<MapCanvas
 						isInteractive={false}
 						bounds={computeBoundsAround(value, PREVIEW_RADIUS_MI)}
-						markers={[{ id: "pin", position: value, label: "Current pin", element: <MapPin icon="pin" /> }]}
+						markers={[
+							{
+								id: "pin",
+								position: value,
+								label: "Current pin",
+								element: <MapPin icon="pin" />,
+							},
+						]}
 					/>
 				</Panel>
 			)}

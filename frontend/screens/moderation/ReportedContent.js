@@ -20,11 +20,19 @@ const Photos = ({ photos }) => {
 	return (
 		<Row isWrapping gap={6}>
 			{photos.map((photo, index) => (
-				<Touchable key={photo.id} label={`Open photo ${index + 1}`} onPress={() => setOpenIndex(index)}>
+				<Touchable
+					key={photo.id}
+					label={`Open photo ${index + 1}`}
+					onPress={() => setOpenIndex(index)}
+				>
 					<RemotePhoto path={photo.thumbnailUrl} style={styles.photo} />
 				</Touchable>
 			))}
-			<PhotoViewer paths={photos.map(({ url }) => url)} index={openIndex} onIndexChange={setOpenIndex} />
+			<PhotoViewer
+				paths={photos.map(({ url }) => url)}
+				index={openIndex}
+				onIndexChange={setOpenIndex}
+			/>
 		</Row>
 	);
 };
@@ -35,7 +43,10 @@ export const ReportedContent = ({ target }) => {
 	const { driver, locationName, rating, text, photos } = target;
 	const isLocation = target.targetType === "location";
 	return (
-		<Column gap={8} style={[styles.content, { backgroundColor: usePalette().fieldBackground }]}>
+		<Column
+			gap={8}
+			style={[styles.content, { backgroundColor: usePalette().fieldBackground }]}
+		>
 			{driver && (
 				<Touchable
 					isSubtle
@@ -64,7 +75,9 @@ export const ReportedContent = ({ target }) => {
 					variant="secondary"
 					icon="pencil"
 					label="Edit location"
-					onPress={() => navigation.navigate("LocationEditor", { locationId: target.targetId })}
+					onPress={() =>
+						navigation.navigate("LocationEditor", { locationId: target.targetId })
+					}
 				/>
 			)}
 		</Column>

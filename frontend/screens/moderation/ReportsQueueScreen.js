@@ -19,14 +19,21 @@ const ReportedTargetPanel = ({ target }) => {
 	const requestConfirmation = useConfirmation();
 	const { showError, showMessage } = useSnackbar();
 	const { targetId, reportCount, reasons } = target;
-	const pendingAction = decide.isPending && decide.variables.targetId === targetId && decide.variables.action;
+	const pendingAction =
+		decide.isPending && decide.variables.targetId === targetId && decide.variables.action;
 
 	const applyDecision = async ({ action, label, question, consequence, doneMessage }) => {
 		const isConfirmed =
 			!question ||
-			(await requestConfirmation({ title: question, message: consequence, confirmLabel: label }));
+			(await requestConfirmation({
+				title: question,
+				message: consequence,
+				confirmLabel: label,
+			}));
 		if (isConfirmed) {
-			await decide.mutateAsync({ targetId, action }).then(() => showMessage(doneMessage), showError);
+			await decide
+				.mutateAsync({ targetId, action })
+				.then(() => showMessage(doneMessage), showError);
 		}
 	};
 

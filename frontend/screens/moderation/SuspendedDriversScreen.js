@@ -6,7 +6,10 @@ import { PagedList } from "../../components/PagedList";
 import { PanelList } from "../../components/Panel";
 import { Screen } from "../../components/Screen";
 import { useSnackbar } from "../../components/Snackbar";
-import { useReinstateDriverMutation, useSuspendedDriversQuery } from "../../queries/moderation";
+import {
+	useReinstateDriverMutation,
+	useSuspendedDriversQuery,
+} from "../../queries/moderation";
 import { STATE_NAMES } from "../../utils/states";
 
 export const SuspendedDriversScreen = () => {

@@ -27,7 +27,7 @@ const describeRemoval = ({ targetType }) => {
 		label: "Remove",
 		doneMessage: `${TARGET_TYPES[targetType].label} removed`,
 		question: `Remove this ${targetType}?`,
-		consequence: "It’s deleted for good with its points, and the author is told.",
+		consequence: "It’s taken down for good. The author is told and loses its points.",
 	};
 };
 
@@ -36,7 +36,7 @@ const describeSuspension = ({ targetType, driver }) => ({
 	doneMessage: "Driver suspended",
 	question: `Suspend ${driver.displayName}?`,
 	consequence: `They’re signed out and hidden until a moderator reinstates them.${
-		targetType === "user" ? "" : ` This ${targetType} is deleted.`
+		targetType === "user" ? "" : ` This ${targetType} is removed.`
 	}`,
 });
 
@@ -57,5 +57,9 @@ export const listDecisions = (target) =>
 			doneMessage: "Marked as fixed",
 		},
 		target.driver &&
-			!target.isDriverSuspended && { action: "suspend", variant: "error", ...describeSuspension(target) },
+			!target.isDriverSuspended && {
+				action: "suspend",
+				variant: "error",
+				...describeSuspension(target),
+			},
 	].filter(Boolean);

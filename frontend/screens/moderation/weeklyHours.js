@@ -1,11 +1,22 @@
+import { formatTimeOfDay } from "../../utils/localTime";
+
 // A week is seven lists of { opens, closes }, from Monday. Null means that the hours are unknown.
-export const DAY_NAMES = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
+export const DAY_NAMES = [
+	"Monday",
+	"Tuesday",
+	"Wednesday",
+	"Thursday",
+	"Friday",
+	"Saturday",
+	"Sunday",
+];
 export const WHOLE_DAY = { opens: "00:00", closes: "00:00" };
 export const OFFICE_DAY = { opens: "08:00", closes: "17:00" };
 
 export const fillWeek = (periods) => DAY_NAMES.map(() => periods);
 
-const isWholeDay = ({ opens, closes }) => opens === WHOLE_DAY.opens && closes === WHOLE_DAY.closes;
+const isWholeDay = ({ opens, closes }) =>
+	opens === WHOLE_DAY.opens && closes === WHOLE_DAY.closes;
 
 export const getDayMode = (periods) => {
 	if (periods.length === 0) {
@@ -21,12 +32,8 @@ export const getWeekMode = (week) => {
 	return week.every((periods) => getDayMode(periods) === "allDay") ? "always" : "custom";
 };
 
-/** "17:30" is "5:30 PM". */
-export const formatClockTime = (time) => {
-	const hour = Number(time.slice(0, 2));
-	return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? "AM" : "PM"}`;
-};
-
 export const describePeriods = (periods) =>
 	({ closed: "Closed", allDay: "Open 24 hours" })[getDayMode(periods)] ??
-	periods.map(({ opens, closes }) => `${formatClockTime(opens)} – ${formatClockTime(closes)}`).join(", ");
+	periods
+		.map(({ opens, closes }) => `${formatTimeOfDay(opens)} – ${formatTimeOfDay(closes)}`)
+		.join(", ");

@@ -13,11 +13,11 @@ from haulpost.models.accounts import User
 from haulpost.models.locations import Location, Review
 from haulpost.models.moderation import ActionKind, ActionTargetType
 from haulpost.models.notifications import NotificationGroup
+from haulpost.models.points import PointKind
 from haulpost.models.posts import Comment, Post
 from haulpost.models.reports import ContentReport, ReportStatus, ReportTargetType
 from haulpost.schemas.accounts import ProfileUpdateRequest
-from haulpost.services import accounts, comments, posts
-from haulpost.services.locations import reviews
+from haulpost.services import accounts, comments, points, posts
 from haulpost.services.moderation.log import record_action
 from haulpost.services.moderation.suspensions import suspend_driver
 from haulpost.services.notifications import notify_driver
@@ -47,7 +47,9 @@ def decide_reports(moderator: User, target_id: uuid.UUID, kind: ActionKind) -> N
     target = target_type and TARGET_LOCKERS[target_type](target_id)
     status = ReportStatus.DISMISSED if kind == ActionKind.DISMISS else ReportStatus.ACTIONED
     close_reports = update(ContentReport).where(is_open).values(status=status)
-    if not (target_type and target and db.session.scalar(close_reports.returning(ContentReport.id))):
+    if not (
+        target_type and target and db.session.scalar(close_reports.returning(ContentReport.id))
+    ):
         raise ConflictError("already_decided", f"target {target_id} has no open report")
     _apply_decision(target_type, target, kind)
     record_action(
@@ -86,7 +88,9 @@ def _apply_decision(target_type: ReportTargetType, target: Target, kind: ActionK
 
 def _lock_post(post_id: uuid.UUID) -> Target | None:
     post = db.session.get(Post, post_id, with_for_update=True)
-    return post and Target(
+    if post is None:
+        return None
+    return Target(
         remove=partial(posts.delete_post, post),
         restore=partial(setattr, post, "hidden", False),
         driver_id=post.author_id,
@@ -97,7 +101,9 @@ def _lock_comment(comment_id: uuid.UUID) -> Target | None:
     comment = db.session.scalar(
         select(Comment).join(Post).where(Comment.id == comment_id).with_for_update(of=Post)
     )
-    return comment and Target(partial(comments.delete_comment, comment), driver_id=comment.author_id)
+    if comment is None:
+        return None
+    return Target(partial(comments.delete_comment, comment), driver_id=comment.author_id)
 
 
 def _lock_review(review_id: uuid.UUID) -> Target | None:
@@ -107,19 +113,29 @@ def _lock_review(review_id: uuid.UUID) -> Target | None:
         .where(Review.id == review_id)
         .with_for_update(of=User, key_share=True)
     )
-    return review and Target(partial(reviews.delete_review, review), driver_id=review.user_id)
+    if review is None:
+        return None
+    return Target(partial(_hide_review, review), driver_id=review.user_id)
 
 
 def _lock_driver(driver_id: uuid.UUID) -> Target | None:
     driver = db.session.get(User, driver_id, with_for_update={"key_share": True})
-    return driver and Target(
-        partial(accounts.update_profile, driver, CLEARED_PROFILE), driver_id=driver.id
-    )
+    if driver is None:
+        return None
+    return Target(partial(accounts.update_profile, driver, CLEARED_PROFILE), driver_id=driver.id)
 
 
 def _lock_location(location_id: uuid.UUID) -> Target | None:
     location = db.session.get(Location, location_id, with_for_update={"key_share": True})
-    return location and Target(partial(_hide_location, location), name=location.name)
+    if location is None:
+        return None
+    return Target(partial(_hide_location, location), name=location.name)
+
+
+def _hide_review(review: Review) -> None:
+    """The row stays, so that its author sees what was removed and cannot edit it back in."""
+    review.hidden = True
+    points.revoke_points(PointKind.REVIEW, review.id)
 
 
 def _hide_location(location: Location) -> None:

@@ -2,7 +2,6 @@ import uuid
 from typing import Any
 
 from sqlalchemy import Text, case, cast, literal, null, select, union_all
-from sqlalchemy.orm import aliased
 
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User
@@ -39,7 +38,9 @@ def _build_log_query() -> KeysetQuery:
             Verification.decided_at,
             Verification.reviewer_id,
             Verification.user_id,
-            cast(case((is_approved, ActionKind.APPROVE.value), else_=ActionKind.REJECT.value), Text),
+            cast(
+                case((is_approved, ActionKind.APPROVE.value), else_=ActionKind.REJECT.value), Text
+            ),
             literal(ActionTargetType.VERIFICATION.value, Text),
             cast(null(), Text),
         ),

@@ -75,7 +75,7 @@ def _read_title(entry: Any) -> str:
 def _read_time(entry: Any) -> datetime:
     """A missing, unreadable or future time becomes the time of the fetch."""
     now = get_current_time()
-    fields = entry.get("published_parsed") or dict(entry).get("updated_parsed")
+    fields: Any = entry.get("published_parsed") or dict(entry).get("updated_parsed")
     try:
         year, month, day, hour, minute, second = fields[:6]
         return min(now, datetime(year, month, day, hour, minute, second, tzinfo=UTC))
