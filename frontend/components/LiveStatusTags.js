@@ -14,16 +14,20 @@ export const LiveStatusTags = ({ locationId }) => {
 		return null;
 	}
 	const { parking, fuel } = getLiveStatus(location, now);
+	const hasParking = location.parkingSpaces > 0;
 	return (
 		<Row gap={6} isWrapping>
 			{parking && <Tag {...createParkingTag(parking, now)} />}
+			{!parking && hasParking && <Tag label="Parking unknown" />}
 			{fuel && (
 				<Tag
 					label={`${formatPrice(fuel.dieselPerGal)} · ${formatAge(fuel.observedAt, now)}`}
 					tone={fuel.isStale ? "neutral" : "success"}
 				/>
 			)}
-			{!parking && !fuel && <Tag label={LOCATION_TYPES[location.type].label} />}
+			{!parking && !hasParking && !fuel && (
+				<Tag label={LOCATION_TYPES[location.type].label} />
+			)}
 		</Row>
 	);
 };

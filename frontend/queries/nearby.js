@@ -1,19 +1,40 @@
+import { useQueryClient } from "@tanstack/react-query";
+
 import { usePagedQuery } from "./paging";
 import { queryKeys } from "./queryKeys";
-import { httpClient } from "../services/httpClient";
+import { useAdapters } from "../context/AdaptersContext";
+import { ApiError, httpClient } from "../services/httpClient";
 import { snapToGrid } from "../utils/grid";
 
 export const NEARBY_RADIUS_MI = 25;
 const REFRESH_INTERVAL_MS = 60_000;
 
-/** Waits while `position` is undefined. Only its grid cell leaves the phone. */
-export const useNearbyQuery = (position, { isWatched = false } = {}) => {
-	const cell = position && snapToGrid(position);
+/**
+ * Each refresh reads the position anew, and sends only its grid cell. A position cached before a
+ * drive would make the next, true one look like a jump, which the API refuses.
+ */
+export const useNearbyQuery = ({ enabled = true, isWatched = false }) => {
+	const { position: positionAdapter } = useAdapters();
+	const queryClient = useQueryClient();
+
+	const readCell = async () => {
+		const reading = await positionAdapter.getCurrentPosition({ shouldAsk: false });
+		queryClient.setQueryData(queryKeys.position.part("current"), reading);
+		if (!reading.position) {
+			throw new ApiError({ code: "position_unavailable", message: reading.status });
+		}
+		return snapToGrid(reading.position);
+	};
+
 	return usePagedQuery({
-		queryKey: queryKeys.nearby.list(cell),
-		path: "/nearby",
-		params: cell,
-		enabled: Boolean(cell),
+		queryKey: queryKeys.nearby.list(),
+		queryFn: async ({ pageParam, signal }) => {
+			const params = pageParam ?? (await readCell());
+			return { ...(await httpClient.get("/nearby", { params, signal })), params };
+		},
+		getNextPageParam: ({ nextCursor, params }) =>
+			nextCursor && { ...params, cursor: nextCursor },
+		enabled,
 		...(isWatched && { staleTime: 0, refetchInterval: REFRESH_INTERVAL_MS }),
 	});
 };

@@ -17,7 +17,7 @@ export const useLatestVerificationQuery = () =>
 		queryFn: async () => (await httpClient.get("/verifications")).items[0] ?? null,
 	});
 
-/** Also refetches after a failure: the response may be all that was lost. */
+/** Also refetches after a failure, since the upload may have arrived and only its response not. */
 export const useSubmitLicenseMutation = () => {
 	const { photos } = useAdapters();
 	const queryClient = useQueryClient();

@@ -11,7 +11,7 @@ from dev.seeds.accounts import get_test_driver, list_sample_drivers
 from haulpost.extensions import db
 from haulpost.models.accounts import User
 from haulpost.models.conversations import Conversation, Message
-from haulpost.models.locations import Location, LocationType
+from haulpost.models.locations import Location, LocationReport, LocationType
 from haulpost.models.meetups import Attendance
 from haulpost.models.photos import PhotoPurpose
 from haulpost.schemas.conversations import GroupRequest
@@ -32,14 +32,16 @@ def seed_once() -> None:
     marisol, terrence, harpreet, june, andre, *_ = list_sample_drivers()
     stop = db.session.scalars(
         select(Location)
-        .where(Location.type == LocationType.TRUCK_STOP)
+        .join(LocationReport)
+        .where(Location.type == LocationType.TRUCK_STOP, LocationReport.level.is_not(None))
+        .where(LocationReport.observed_at > get_current_time() - timedelta(hours=1))
         .order_by(Location.point.distance_centroid(func.ST_GeogFromText(EFFINGHAM_ILLINOIS.ewkt)))
         .limit(1)
     ).one()
 
     evening = get_current_time().replace(hour=0, minute=30, second=0, microsecond=0)
     request = MeetupRequest(
-        title="Dinner in Effingham",
+        title="Dinner near Effingham",
         location_id=stop.id,
         starts_at=evening + timedelta(days=3),
         invitee_ids=[driver.id, andre.id],

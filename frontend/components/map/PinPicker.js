@@ -35,7 +35,7 @@ const PinMap = ({ title, initialPosition, onSelect, onClose }) => {
 		id: "pin",
 		position: pin,
 		label: "Your pin",
-		element: <MapPin icon="pin" />,
+		element: <MapPin icon="location" />,
 	};
 
 	return (
@@ -60,7 +60,7 @@ const PinMap = ({ title, initialPosition, onSelect, onClose }) => {
 			footer={
 				<Button
 					label="Use this spot"
-					icon="pin"
+					icon="location"
 					disabled={!pin}
 					isLoading={namePin.isPending}
 					onPress={() => namePin.mutate(pin, { onSuccess: onSelect })}

@@ -82,6 +82,7 @@ export const Composer = ({ conversation }) => {
 				/>
 				<TextInput
 					multiline
+					numberOfLines={text ? undefined : 1}
 					aria-label="Message"
 					placeholder="Message"
 					placeholderTextColor={palette.secondaryForeground}

@@ -37,7 +37,7 @@ export const SharedPositionScreen = ({ route: { params: place } }) => {
 						id: "pin",
 						position: place,
 						label: place.label,
-						element: <MapPin icon="pin" />,
+						element: <MapPin icon="location" />,
 					},
 				]}
 			/>

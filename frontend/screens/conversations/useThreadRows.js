@@ -39,10 +39,20 @@ const describeReceipt = (message, { peer, members }) => {
 	if (readers.length === 0) {
 		return { isRead: false, text: `Sent ${formatClockTime(message.sentAt)}` };
 	}
-	const text = peer
-		? `Read ${formatTimeOrDay(readers[0].lastReadAt)}`
-		: `Read by ${readers.length === recipients.length ? "everyone" : `${readers.length} of ${recipients.length}`}`;
-	return { isRead: true, text };
+	if (!peer) {
+		const isReadByAll = readers.length === recipients.length;
+		const countText = isReadByAll
+			? "everyone"
+			: `${readers.length} of ${recipients.length}`;
+		return { isRead: true, text: `Read by ${countText}` };
+	}
+	// lastReadAt belongs to the last message that the peer read, which may be a later one.
+	const [{ lastReadSequence, lastReadAt }] = readers;
+	const isTimeKnown = lastReadSequence === message.sequence;
+	return {
+		isRead: true,
+		text: isTimeKnown ? `Read ${formatTimeOrDay(lastReadAt)}` : "Read",
+	};
 };
 
 /**

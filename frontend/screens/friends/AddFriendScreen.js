@@ -1,13 +1,18 @@
 import { DriverCard } from "./DriverCard";
-import { Button } from "../../components/Button";
 import { DriverActions } from "../../components/DriverActions";
 import { EmptyState } from "../../components/EmptyState";
+import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { useRelationshipQuery } from "../../queries/friends";
 
 const NOTICES = {
+	none: {
+		tone: "neutral",
+		icon: "people",
+		message: "Friends can message each other and plan meetups.",
+	},
 	self: { tone: "info", message: "That’s your own code. Have another driver scan it." },
 	friend: { tone: "success", message: "You’re friends." },
 	outgoing: {
@@ -24,24 +29,25 @@ const NOTICES = {
 
 export const AddFriendScreen = ({ navigation, route }) => {
 	const relationshipQuery = useRelationshipQuery(route.params.driverId);
+	const isMissing = relationshipQuery.error?.status === 404;
+	const { data } = relationshipQuery;
+	const scannedDriver = !isMissing && data?.relationship !== "self" && data?.driver;
+	const scanAgain = () => navigation.replace("ScanCode");
 	return (
 		<Screen
 			title="Add a friend"
-			footer={
-				<Button
-					variant="secondary"
-					label="Scan another code"
-					icon="scan"
-					onPress={() => navigation.replace("ScanCode")}
-				/>
+			headerActions={
+				<IconButton icon="scan" label="Scan another code" onPress={scanAgain} />
 			}
+			footer={scannedDriver && <DriverActions driver={scannedDriver} />}
 		>
-			{relationshipQuery.error?.status === 404 ? (
+			{isMissing ? (
 				<EmptyState
 					icon="qr-code"
 					tone="neutral"
 					title="No driver found"
 					message="This code doesn’t lead to a driver. Ask them to open My QR and scan it again."
+					action={{ label: "Scan again", icon: "scan", onPress: scanAgain }}
 				/>
 			) : (
 				<QueryState
@@ -52,7 +58,6 @@ export const AddFriendScreen = ({ navigation, route }) => {
 					{({ driver, relationship }) => (
 						<DriverCard driver={driver}>
 							{NOTICES[relationship] && <Notice {...NOTICES[relationship]} />}
-							<DriverActions driver={driver} />
 						</DriverCard>
 					)}
 				</QueryState>

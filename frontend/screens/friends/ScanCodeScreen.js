@@ -65,7 +65,10 @@ const Viewfinder = ({ isTorchOn, onDriverFound }) => {
 				{foreignText === null ? (
 					<Notice icon="qr-code" message="Point at the code in a driver’s My QR." />
 				) : (
-					<Notice tone="error" message="That isn’t a Haulpost driver’s code." />
+					<Notice
+						tone="error"
+						message="That isn’t a Haulpost driver’s code, or it’s damaged."
+					/>
 				)}
 			</View>
 		</View>

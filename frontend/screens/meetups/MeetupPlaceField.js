@@ -22,7 +22,7 @@ export const MeetupPlaceField = ({ label, error, value, onChange }) => {
 				<Panel style={styles.panel}>
 					<MapSnapshot position={value} label={value.label} icon="people" height={110} />
 					<Column style={styles.name}>
-						<ListRow icon={value.locationId ? "truck" : "pin"} title={value.label} />
+						<ListRow icon={value.locationId ? "truck" : "location"} title={value.label} />
 					</Column>
 				</Panel>
 			)}
@@ -40,7 +40,7 @@ export const MeetupPlaceField = ({ label, error, value, onChange }) => {
 					isCompact={Boolean(value)}
 					variant="secondary"
 					label="Drop a pin"
-					icon="pin"
+					icon="location"
 					onPress={() => setOpenPicker("pin")}
 				/>
 			</Row>

@@ -13,7 +13,7 @@ export const NearbyPanel = () => {
 	const navigation = useNavigation();
 	const { position } = useDriverPlace();
 	const { isVisible, isSaving, setVisible } = useNearbyVisibility();
-	const nearbyQuery = useNearbyQuery(isVisible ? position : undefined);
+	const nearbyQuery = useNearbyQuery({ enabled: isVisible && Boolean(position) });
 	return (
 		<PanelList>
 			<SwitchField
@@ -28,7 +28,7 @@ export const NearbyPanel = () => {
 			<ListRow
 				icon="map"
 				title="See who’s nearby"
-				subtitle={nearbyQuery.data && formatNearbyCount(nearbyQuery)}
+				subtitle={isVisible && nearbyQuery.data && formatNearbyCount(nearbyQuery)}
 				onPress={() => navigation.navigate("Nearby")}
 			/>
 		</PanelList>

@@ -83,7 +83,7 @@ const NearbyMap = ({ position }) => {
 	const { brand } = usePalette();
 	const scheduleMeetup = useScheduleMeetup();
 	const [cellMenu, setCellMenu] = useState({ isOpen: false, items: [] });
-	const nearbyQuery = useNearbyQuery(position, { isWatched: useIsFocused() });
+	const nearbyQuery = useNearbyQuery({ isWatched: useIsFocused() });
 	// Old positions would pass for current ones.
 	const query = useIsOnline() ? nearbyQuery : OFFLINE_QUERY;
 	const items = query.data ?? [];
