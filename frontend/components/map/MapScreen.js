@@ -17,6 +17,12 @@ const HEADER_HEIGHT = 68;
 const OFFLINE_BANNER_HEIGHT = 44;
 const COLLAPSED_SHEET_HEIGHT = 96;
 
+/** A screen that another one hides can measure 0, which must not reset its map and sheet. */
+const keepHeight =
+	(saveHeight) =>
+	({ nativeEvent: { layout } }) =>
+		layout.height > 0 && saveHeight(layout.height);
+
 /** The scrolling content of a MapScreen's sheet, where that is not a list. */
 export const SheetContent = ({ children }) => (
 	<BottomSheetScrollView
@@ -61,10 +67,7 @@ export const MapScreen = ({
 
 	return (
 		<View style={[styles.fill, { backgroundColor }]}>
-			<View
-				style={styles.stage}
-				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-			>
+			<View style={styles.stage} onLayout={keepHeight(setHeight)}>
 				{map && height > 0 && controlsHeight > 0 && (
 					<MapCanvas
 						coveredTop={insets.top + controlsHeight}
@@ -74,7 +77,7 @@ export const MapScreen = ({
 				)}
 				<Column
 					style={[styles.controls, { top: insets.top }]}
-					onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+					onLayout={keepHeight(setControlsHeight)}
 				>
 					<Row gap={8} style={styles.header}>
 						<BackButton />

@@ -15,12 +15,14 @@ import { MapPin } from "../../components/map/MapPin";
 import { MapScreen } from "../../components/map/MapScreen";
 import { SatelliteViewer } from "../../components/map/SatelliteViewer";
 import { SheetList } from "../../components/map/SheetList";
+import { MenuSheet } from "../../components/MenuSheet";
 import { ModalSheet } from "../../components/ModalSheet";
 import { QueryState } from "../../components/QueryState";
 import { QueuedWriteStatus } from "../../components/QueuedWriteStatus";
 import { ReportSheet } from "../../components/ReportSheet";
 import { Screen } from "../../components/Screen";
 import { SectionLabel } from "../../components/SectionLabel";
+import { SendToFriendSheet } from "../../components/SendToFriendSheet";
 import { useSnackbar } from "../../components/Snackbar";
 import { Column, Row } from "../../components/Stacks";
 import { useCallPhone } from "../../hooks/useCallPhone";
@@ -85,6 +87,7 @@ const LocationDetail = ({ navigation, location }) => {
 	const callPhone = useCallPhone();
 	const shareText = useShareText();
 	const [openSheet, setOpenSheet] = useState(null);
+	const [isSending, setIsSending] = useState(false);
 	const [reportKinds, setReportKinds] = useState([]);
 	const [reportedReviewId, setReportedReviewId] = useState(null);
 	const hasOwnReview = queuedReviews.length > 0 || reviewsQuery.data?.[0]?.isOwn;
@@ -123,7 +126,7 @@ const LocationDetail = ({ navigation, location }) => {
 			<IconButton
 				icon="share-outline"
 				label="Share"
-				onPress={() => shareText(describeForSharing(location))}
+				onPress={() => setOpenSheet("share")}
 			/>
 		</>
 	);
@@ -238,6 +241,29 @@ const LocationDetail = ({ navigation, location }) => {
 				path={`/locations/${location.id}/reviews/${reportedReviewId}/reports`}
 				isOpen={openSheet === "review"}
 				onClose={closeSheet}
+			/>
+			<MenuSheet
+				title="Share"
+				isOpen={openSheet === "share"}
+				onClose={closeSheet}
+				items={[
+					{
+						icon: "chatbubble",
+						label: "Send to a friend",
+						onPress: () => setIsSending(true),
+					},
+					{
+						icon: "share-outline",
+						tone: "neutral",
+						label: "Share another way",
+						onPress: () => shareText(describeForSharing(location)),
+					},
+				]}
+			/>
+			<SendToFriendSheet
+				locationId={location.id}
+				isOpen={isSending}
+				onClose={() => setIsSending(false)}
 			/>
 			<SatelliteViewer
 				place={openSheet === "satellite" ? convertToStop(location) : null}

@@ -8,12 +8,14 @@ import { Button } from "../../components/Button";
 import { ChoiceField } from "../../components/fields/ChoiceField";
 import { DateTimeField } from "../../components/fields/DateTimeField";
 import { FormField } from "../../components/fields/FormField";
+import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Screen } from "../../components/Screen";
 import { SectionLabel } from "../../components/SectionLabel";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Row } from "../../components/Stacks";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useRouteQuery } from "../../queries/trips";
 import { routeScheduled, scheduleSaved, selectTripDraft } from "../../store/tripDraft";
 import {
@@ -97,6 +99,8 @@ export const HoursScreen = ({ navigation, route: { params } }) => {
 		control: form.control,
 		name: ["cycleHours", "isLater"],
 	});
+	// New hours would replace the saved plan with one that cannot be fetched.
+	const isLocked = !useIsOnline() && Boolean(previous);
 	const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
 	const fillRestedClocks = () =>
@@ -129,8 +133,15 @@ export const HoursScreen = ({ navigation, route: { params } }) => {
 	return (
 		<Screen
 			title="Your hours"
-			footer={<Button label="Save hours" onPress={submitForm} />}
+			footer={<Button label="Save hours" disabled={isLocked} onPress={submitForm} />}
 		>
+			{isLocked && (
+				<Notice
+					tone="warning"
+					icon="cloud-offline"
+					message="Changing this route’s hours needs signal."
+				/>
+			)}
 			<Panel>
 				<AppText tone="neutral">What your ELD will show as left when you leave.</AppText>
 				<Button

@@ -111,6 +111,11 @@ const RouteView = ({ navigation, route }) => {
 	const bounds = focus.position
 		? computeBoundsAround(focus.position, FOCUS_RADIUS_MI)
 		: computeBounds(positions);
+	const routeMarkers = [
+		...createStopMarkers(route.stops, setViewedStop),
+		...route.avoidedRestrictions.map(createRestrictionMarker),
+		...createItineraryMarkers(itineraryQuery.data?.items ?? [], openPin),
+	];
 	const map = {
 		bounds,
 		focusKey: focus,
@@ -118,13 +123,12 @@ const RouteView = ({ navigation, route }) => {
 		onBoundsChange: setViewBounds,
 		lines: [{ id: "route", positions, color: palette.brand, width: 5 }],
 		markers: [
-			...createStopMarkers(route.stops, setViewedStop),
-			...route.avoidedRestrictions.map(createRestrictionMarker),
-			...createItineraryMarkers(itineraryQuery.data?.items ?? [], openPin),
+			...routeMarkers,
 			...createLayerMarkers({
 				locations: corridorQuery.data?.locations ?? [],
 				layers,
 				bounds: viewBounds ?? bounds,
+				markers: routeMarkers,
 				now,
 				onPress: openLocation,
 			}),

@@ -14,7 +14,11 @@ export const CATEGORIES = {
 	parking: { label: "Parking", icon: "parking", includes: hasService("parking") },
 	fuel: { label: "Fuel", icon: "gas-station", includes: hasService("fuel") },
 	scales: { label: "Scales", icon: "scale-balance", includes: hasService("scales") },
-	stops: { label: "Stops", icon: "truck", includes: ({ type }) => type === "truck_stop" },
+	stops: {
+		label: "Truck stops",
+		icon: "truck",
+		includes: ({ type }) => type === "truck_stop",
+	},
 	help: {
 		label: "Roadside",
 		icon: "tow-truck",

@@ -1,4 +1,4 @@
-import { CATEGORIES } from "./corridor";
+import { CATEGORIES, sortByPrice } from "./corridor";
 import { getItemStyle, getItemTitle } from "./itinerary";
 import { RESTRICTION_STYLES, formatPostedLimit } from "./restrictions";
 import { createLocationMarker, findCheapest } from "../../components/map/locationMarkers";
@@ -6,8 +6,8 @@ import { MapPin } from "../../components/map/MapPin";
 import { containsPosition } from "../../utils/geometry";
 import { formatPrice, getLiveStatus } from "../../utils/locations";
 
-// The view is cut into cells, and each shows at most one location of the layers.
-const ROW_COUNT = 14;
+// About how many pins fit into the view each way, which bounds their number.
+const ROW_COUNT = 22;
 const COLUMN_COUNT = 5;
 
 const getStopPin = (index, stopCount) => {
@@ -63,30 +63,48 @@ export const createItineraryMarkers = (items, onPress) =>
 			};
 		});
 
-const pickRepresentative = (locations, layers, now) =>
-	(layers.includes("fuel") && findCheapest(locations, now)) ||
-	locations.find((location) => {
+/** The cheapest fuel first when that layer is on, and otherwise locations with a live status. */
+const sortByInterest = (locations, layers, now) => {
+	const hasStatus = (location) => {
 		const { parking, scale } = getLiveStatus(location, now);
-		return parking || scale;
-	}) ||
-	locations[0];
+		return Boolean(parking ?? scale);
+	};
+	const sorted = [
+		...locations.filter(hasStatus),
+		...locations.filter((item) => !hasStatus(item)),
+	];
+	return layers.includes("fuel") ? sortByPrice(sorted, now) : sorted;
+};
 
-/** A bounded number of pins for the locations of `layers` inside `bounds`. */
-export const createLayerMarkers = ({ locations, layers, bounds, now, onPress }) => {
-	const cellHeight = (bounds.north - bounds.south) / ROW_COUNT;
-	const cellWidth = (bounds.east - bounds.west) / COLUMN_COUNT;
-	const locationsByCell = new Map();
-	for (const location of locations) {
-		const isInLayer = layers.some((layer) => CATEGORIES[layer].includes(location));
-		if (isInLayer && containsPosition(bounds, location)) {
-			const row = Math.floor((location.lat - bounds.south) / cellHeight);
-			const cell = `${row} ${Math.floor((location.lng - bounds.west) / cellWidth)}`;
-			locationsByCell.set(cell, [...(locationsByCell.get(cell) ?? []), location]);
+/** Pins for the locations of `layers` inside `bounds` that overlap neither each other nor `markers`. */
+export const createLayerMarkers = ({
+	locations,
+	layers,
+	bounds,
+	markers,
+	now,
+	onPress,
+}) => {
+	const latSpacing = (bounds.north - bounds.south) / ROW_COUNT;
+	const lngSpacing = (bounds.east - bounds.west) / COLUMN_COUNT;
+	const candidates = locations.filter(
+		(location) =>
+			containsPosition(bounds, location) &&
+			layers.some((layer) => CATEGORIES[layer].includes(location)),
+	);
+	const takenPositions = markers.map(({ position }) => position);
+	const shown = [];
+	for (const location of sortByInterest(candidates, layers, now)) {
+		const isOverlapping = takenPositions.some(
+			({ lat, lng }) =>
+				Math.abs(lat - location.lat) < latSpacing &&
+				Math.abs(lng - location.lng) < lngSpacing,
+		);
+		if (!isOverlapping) {
+			takenPositions.push(location);
+			shown.push(location);
 		}
 	}
-	const shown = [...locationsByCell.values()].map((cell) =>
-		pickRepresentative(cell, layers, now),
-	);
 	const cheapest = findCheapest(shown, now);
 	const services = ["fuel", "parking", "scales"].filter((service) =>
 		layers.includes(service),

@@ -9,7 +9,7 @@ from haulpost.extensions import db
 from haulpost.models.locations import LocationSource
 from haulpost.schemas.locations import LocationDetailResponse
 from haulpost.services.locations.status import load_locations
-from haulpost.services.locations.typical_parking import load_typical_parking
+from haulpost.services.locations.typical_parking import get_typical_parking
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.opening_hours import get_next_change, list_daily_hours
 
@@ -33,7 +33,7 @@ def get_location_detail(location_id: uuid.UUID) -> LocationDetailResponse:
             "time_zone_abbreviation": now.tzname(),
             "next_change_at": get_next_change(hours, time_zone, now),
             "daily_hours": list_daily_hours(hours, time_zone, now),
-            "typical_parking": load_typical_parking([location_id]).get(location_id),
+            "typical_parking": get_typical_parking(location_id),
             "publishers": list(dict.fromkeys(name.partition(":")[0] for name in datasets)),
         }
     )

@@ -4,6 +4,7 @@ The database finds what lies in a chain of boxes along the route, and the outlin
 those few exactly. That is far cheaper than a distance test against the whole line.
 """
 
+import uuid
 from datetime import timedelta
 
 from sqlalchemy import select, text
@@ -17,7 +18,7 @@ from haulpost.services.locations import status
 from haulpost.services.locations.offerings import list_services
 from haulpost.services.visibility import build_visibility_condition
 from haulpost.utils.clock import get_current_time
-from haulpost.utils.outline import Outline, build_outline
+from haulpost.utils.outline import Outline, Passage, build_outline
 
 CORRIDOR_WIDTH_MI = 5
 POST_LIFETIME = timedelta(hours=12)
@@ -40,11 +41,17 @@ def get_corridor(viewer: User, route: Route) -> CorridorResponse:
     return CorridorResponse(locations=list_locations(outline), posts=_list_posts(viewer, outline))
 
 
+def find_location_passages(outline: Outline) -> list[tuple[uuid.UUID, Passage]]:
+    """The corridor query: each location's id and where the route passes it, in driving order."""
+    rows = db.session.execute(LOCATIONS_IN_BOXES, outline.list_boxes(CORRIDOR_WIDTH_MI)).all()
+    passages = outline.find_passages([(lat, lng) for _, lat, lng in rows], CORRIDOR_WIDTH_MI)
+    return [(rows[passage.position_index].id, passage) for passage in passages]
+
+
 def list_locations(outline: Outline) -> list[CorridorLocation]:
     """In driving order, with live status."""
-    rows = db.session.execute(LOCATIONS_IN_BOXES, outline.list_boxes(CORRIDOR_WIDTH_MI)).all()
-    passages = outline.find_passages([(row.lat, row.lng) for row in rows], CORRIDOR_WIDTH_MI)
-    location_ids = [rows[passage.position_index].id for passage in passages]
+    passages = find_location_passages(outline)
+    location_ids = [location_id for location_id, _ in passages]
     fields_by_id = {fields["id"]: fields for fields in status.load_locations(location_ids)}
     return [
         CorridorLocation.model_validate(
@@ -55,7 +62,7 @@ def list_locations(outline: Outline) -> list[CorridorLocation]:
                 "services": list_services(fields["type"], *fields["amenities"]),
             }
         )
-        for location_id, passage in zip(location_ids, passages, strict=True)
+        for location_id, passage in passages
         if (fields := fields_by_id.get(location_id))
     ]
 

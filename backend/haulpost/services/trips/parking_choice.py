@@ -7,9 +7,8 @@ from zoneinfo import ZoneInfo
 
 from haulpost.models.locations import ParkingLevel
 from haulpost.schemas.itineraries import CorridorLocation
-from haulpost.schemas.locations import TypicalParking
 from haulpost.services.locations.status import PARKING_LIFETIME
-from haulpost.services.locations.typical_parking import load_typical_parking
+from haulpost.services.locations.typical_parking import ParkingHistory, load_histories
 from haulpost.services.trips.hours_of_service import Site
 from haulpost.utils.opening_hours import OpenState, get_open_state
 
@@ -27,20 +26,19 @@ CLOSED_PENALTY_MIN = 480
 class ParkingChooser:
     def __init__(self, depart_at: datetime) -> None:
         self._depart_at = depart_at
-        self._typical_by_id: dict[uuid.UUID, TypicalParking] = {}
+        self._histories: dict[uuid.UUID, ParkingHistory] = {}
 
     def choose_site(
         self, arrivals: Sequence[tuple[Site[CorridorLocation], int]]
     ) -> Site[CorridorLocation]:
-        self._typical_by_id |= load_typical_parking([site.place.id for site, _ in arrivals])
+        self._histories |= load_histories([site.place.id for site, _ in arrivals])
         return max(arrivals, key=lambda arrival: self._compute_score(*arrival))[0]
 
     def get_typical_level(
         self, location: CorridorLocation, elapsed_min: int
     ) -> ParkingLevel | None:
-        typical = self._typical_by_id.get(location.id)
         local_time = self._get_time(elapsed_min).astimezone(ZoneInfo(location.time_zone))
-        hour = typical.hours[local_time.hour] if typical else None
+        hour = self._histories[location.id].judge_hour(local_time.hour)
         return hour.level if hour else None
 
     def _compute_score(self, site: Site[CorridorLocation], elapsed_min: int) -> int:
