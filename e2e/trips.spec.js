@@ -11,7 +11,12 @@ const {
 	pressButton,
 } = require("./support/controls");
 const { createDriver, expect, setOffline, test } = require("./support/fixtures");
-const { chooseStop, enterRestedHours, planTrip } = require("./support/trips");
+const {
+	chooseStop,
+	enterRestedHours,
+	openRouteTab,
+	planTrip,
+} = require("./support/trips");
 
 test("acceptance check 8: truck route", async ({ openApp }) => {
 	const page = await openApp();
@@ -72,14 +77,14 @@ test("a trip with a fuel stop stays readable offline after a restart", async ({
 	await planTrip(page, "Chicago, IL", "Dallas, TX");
 	await pressButton(page, "Plan my day");
 	await enterRestedHours(page);
-	await openTab(page, "Fuel");
+	await openRouteTab(page, "Fuel");
 	const addButton = page.getByRole("button", { name: /^Add .* to the route$/ }).first();
 	const [, fuelStop] = /^Add (.*) to the route$/.exec(
 		await addButton.getAttribute("aria-label"),
 	);
 	await addButton.click();
 	await findText(page, `${fuelStop} is on your route.`).waitFor();
-	await openTab(page, "Day plan");
+	await openRouteTab(page, "Plan");
 	await findText(page, `Stop at ${fuelStop}`).waitFor();
 	await pressButton(page, "Back");
 	await findText(page, /2 stops/).waitFor();
@@ -89,13 +94,13 @@ test("a trip with a fuel stop stays readable offline after a restart", async ({
 
 	await expect(findText(page, "Planning a new route needs signal.")).toBeVisible();
 	await pressButton(page, /^\W*Chicago, IL to Dallas, TX/);
-	await openTab(page, "Day plan");
+	await openRouteTab(page, "Plan");
 	for (const text of ["Stop at Memphis, TN", `Stop at ${fuelStop}`, "10-hour rest"]) {
 		await expect(findText(page, text)).toBeVisible();
 	}
-	await openTab(page, "Turns");
+	await openRouteTab(page, "Turns");
 	await expect(findText(page, /^Drive \w+ on /)).toBeVisible();
-	await openTab(page, "Stops");
+	await openRouteTab(page, "Stops");
 	await findControl(page, "radio", "Roadside").click();
 	await expect(findText(page, /555-01\d\d/)).toBeVisible();
 });

@@ -39,7 +39,7 @@ test("route with a day plan", async ({ openApp }) => {
 	await captureScreen(page, "route-stop-search");
 	await pressButton(page, "Memphis, TN");
 	await planTrip(page, "Chicago, IL", "Dallas, TX");
-	await openTab(page, "Day plan");
+	await openTab(page, "Plan");
 	await captureScreen(page, "route-no-hours");
 	await pressButton(page, "Set my hours");
 	await pressButton(page, "I’m fully rested");
@@ -56,10 +56,10 @@ test("route with a day plan", async ({ openApp }) => {
 	await findControl(page, "checkbox", "Parking").click();
 	await pressButton(page, "Show the satellite map");
 	await captureScreen(page, "route-map-layers");
-	await pressButton(page, "See the gate");
+	await pressButton(page, "See gate");
 	await captureScreen(page, "route-gate");
 	await pressButton(page, "Back");
-	await findControl(page, "button", "See the gate").waitFor();
+	await findControl(page, "button", "See gate").waitFor();
 	await page.goto("/trip");
 	await captureScreen(page, "route-planner");
 	await pressButton(page, /^Truck:/);

@@ -1,4 +1,8 @@
-const { fillField, pressButton } = require("./controls");
+const { fillField, findControl, openTab, pressButton } = require("./controls");
+const { expect } = require("./fixtures");
+
+// With room for the offline banner.
+const EXPANDED_TAB_TOP = 210;
 
 const chooseStop = async (page, roleName, searchText, label) => {
 	await pressButton(page, new RegExp(`^${roleName}:`));
@@ -17,4 +21,11 @@ const enterRestedHours = async (page) => {
 	await pressButton(page, "Save hours");
 };
 
-module.exports = { enterRestedHours, chooseStop, planTrip };
+/** Waits for the sheet to rise, or Playwright would scroll the whole screen to reach its content. */
+const openRouteTab = async (page, name) => {
+	await openTab(page, name);
+	const getTop = async () => (await findControl(page, "tab", name).boundingBox()).y;
+	await expect.poll(getTop).toBeLessThan(EXPANDED_TAB_TOP);
+};
+
+module.exports = { openRouteTab, enterRestedHours, chooseStop, planTrip };

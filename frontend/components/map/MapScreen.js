@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,15 +14,23 @@ import { OfflineBanner } from "../OfflineBanner";
 import { Column, Row } from "../Stacks";
 import { MapCanvas } from "./MapCanvas";
 
-const HEADER_HEIGHT = 68;
+const HEADER_HEIGHT = 63;
 const OFFLINE_BANNER_HEIGHT = 44;
 const COLLAPSED_SHEET_HEIGHT = 96;
 
-/** A screen that another one hides can measure 0, which must not reset its map and sheet. */
-const keepHeight =
-	(saveHeight) =>
-	({ nativeEvent: { layout } }) =>
-		layout.height > 0 && saveHeight(layout.height);
+/** It opens at `initialIndex`, and from then on moves by itself. */
+const MapSheet = ({ initialIndex, ...props }) => {
+	const [index] = useState(initialIndex);
+	return (
+		<BottomSheet
+			index={index}
+			enableDynamicSizing={false}
+			animateOnMount={false}
+			{...useSheetSurfaceProps()}
+			{...props}
+		/>
+	);
+};
 
 /** The scrolling content of a MapScreen's sheet, where that is not a list. */
 export const SheetContent = ({ children }) => (
@@ -51,10 +60,11 @@ export const MapScreen = ({
 	onSheetIndexChange,
 	children,
 }) => {
+	const navigation = useNavigation();
 	const backgroundColor = usePalette().screenBackground;
 	const insets = useSafeAreaInsets();
-	const surfaceProps = useSheetSurfaceProps();
 	const [height, setHeight] = useState(0);
+	const [isLaidOut, setIsLaidOut] = useState(false);
 	const [controlsHeight, setControlsHeight] = useState(0);
 	const [sheetIndex, setSheetIndex] = useState(1);
 	const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (footer ? 0 : insets.bottom);
@@ -65,9 +75,21 @@ export const MapScreen = ({
 		[collapsedHeight, height, sheetFraction, topClearance],
 	);
 
+	// A hidden screen can measure 0. The map then keeps its view, and the sheet returns where it was.
+	const handleLayout = ({ nativeEvent: { layout } }) => {
+		setIsLaidOut(layout.height > 0);
+		setHeight(layout.height || height);
+	};
+	const saveSheetIndex = (index) => {
+		if (navigation.isFocused() && index >= 0) {
+			setSheetIndex(index);
+			onSheetIndexChange?.(index);
+		}
+	};
+
 	return (
 		<View style={[styles.fill, { backgroundColor }]}>
-			<View style={styles.stage} onLayout={keepHeight(setHeight)}>
+			<View style={styles.stage} onLayout={handleLayout}>
 				{map && height > 0 && controlsHeight > 0 && (
 					<MapCanvas
 						coveredTop={insets.top + controlsHeight}
@@ -77,7 +99,9 @@ export const MapScreen = ({
 				)}
 				<Column
 					style={[styles.controls, { top: insets.top }]}
-					onLayout={keepHeight(setControlsHeight)}
+					onLayout={({ nativeEvent: { layout } }) =>
+						setControlsHeight(layout.height || controlsHeight)
+					}
 				>
 					<Row gap={8} style={styles.header}>
 						<BackButton />
@@ -89,21 +113,16 @@ export const MapScreen = ({
 				<View style={[styles.floating, { top: insets.top + controlsHeight + GAP }]}>
 					{floatingControl}
 				</View>
-				{height > 0 && (
-					<BottomSheet
+				{isLaidOut && (
+					<MapSheet
 						ref={sheetRef}
-						index={1}
+						initialIndex={sheetIndex}
 						snapPoints={snapPoints}
-						enableDynamicSizing={false}
-						animateOnMount={false}
-						onChange={(index) => {
-							setSheetIndex(index);
-							onSheetIndexChange?.(index);
-						}}
-						{...surfaceProps}
+						onAnimate={(_, index) => saveSheetIndex(index)}
+						onChange={saveSheetIndex}
 					>
 						{children}
-					</BottomSheet>
+					</MapSheet>
 				)}
 			</View>
 			{footer && <ActionBar>{footer}</ActionBar>}

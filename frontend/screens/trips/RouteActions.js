@@ -10,7 +10,7 @@ export const RouteActions = ({ itinerary, hasSchedule, onGatePress, onHoursPress
 	return (
 		<Row gap={8}>
 			<Button
-				label="See the gate"
+				label="See gate"
 				icon="earth"
 				variant="secondary"
 				isFlexible

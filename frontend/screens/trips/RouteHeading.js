@@ -10,7 +10,7 @@ import { listOptions } from "../../utils/options";
 
 const TABS = listOptions({
 	route: "Route",
-	plan: "Day plan",
+	plan: "Plan",
 	fuel: "Fuel",
 	stops: "Stops",
 	turns: "Turns",

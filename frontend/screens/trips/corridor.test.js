@@ -24,7 +24,7 @@ test("the layers draw a bounded number of pins", () => {
 
 	expect(
 		createLayerMarkers({ locations, layers: ["parking"], bounds, markers: [] }).length,
-	).toBeLessThanOrEqual(23 * 6);
+	).toBeLessThanOrEqual(23 * 8);
 });
 
 test("the arrival is told in the destination's own time", () => {

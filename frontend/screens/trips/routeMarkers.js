@@ -8,7 +8,7 @@ import { formatPrice, getLiveStatus } from "../../utils/locations";
 
 // About how many pins fit into the view each way, which bounds their number.
 const ROW_COUNT = 22;
-const COLUMN_COUNT = 5;
+const COLUMN_COUNT = 7;
 
 const getStopPin = (index, stopCount) => {
 	if (index === 0) {
@@ -105,7 +105,7 @@ export const createLayerMarkers = ({
 			shown.push(location);
 		}
 	}
-	const cheapest = findCheapest(shown, now);
+	const cheapest = findCheapest(candidates, now);
 	const services = ["fuel", "parking", "scales"].filter((service) =>
 		layers.includes(service),
 	);

@@ -15,6 +15,9 @@ MIN_CORRECTION_RATIO = 0.7
 SYNONYMS = {**ABBREVIATIONS, **{word: short for short, word in ABBREVIATIONS.items()}}
 ZIP_CODE_EXTENSION = re.compile(r"(?<=\d{5})-\d{4}\b")
 
+HAS_PREFIX = text("""
+    SELECT starts_with(min(term), :word) FROM location_search_terms WHERE term >= :word
+""")
 # Trigrams miss two swapped letters in a short word, so those spellings are looked up as they are.
 SIMILAR_TERMS = text("""
     SELECT term FROM location_search_terms
@@ -23,41 +26,40 @@ SIMILAR_TERMS = text("""
     LIMIT 10
 """)
 
+# Terms are never removed, so a prefix that was found once needs no second lookup.
+_known_prefixes: set[str] = set()
+
 
 def split_words(query: str) -> list[str]:
     return normalize_search_text(ZIP_CODE_EXTENSION.sub("", query)).split()[:MAX_WORD_COUNT]
 
 
 def build_text_query(words: list[str]) -> str:
-    """Every word must begin a word of the location."""
-    return " & ".join(_match_word(word) for word in words)
+    """Every word must begin a word of the location, or be a misspelling of one."""
+    return " & ".join(f"({' | '.join(_list_alternatives(word))})" for word in words)
 
 
-def build_corrected_text_query(words: list[str]) -> str | None:
-    """Replace each word that no location has by its closest terms; None if nothing changes."""
-    corrections = {word: _find_corrections(word) for word in words}
-    if not any(corrections.values()):
-        return None
-    return " & ".join(
-        f"({' | '.join(corrections[word])})" if corrections[word] else _match_word(word)
-        for word in words
-    )
+def _list_alternatives(word: str) -> list[str]:
+    if word in SYNONYMS:
+        return [f"{word}:*", SYNONYMS[word]]
+    is_plain_word = word.isascii() and word.isalpha()
+    if len(word) < MIN_CORRECTED_WORD_LENGTH or not is_plain_word or _is_known_prefix(word):
+        return [f"{word}:*"]
+    return [word, *_find_corrections(word)]
 
 
-def _match_word(word: str) -> str:
-    return f"({word}:* | {SYNONYMS[word]})" if word in SYNONYMS else f"{word}:*"
+def _is_known_prefix(word: str) -> bool:
+    if word not in _known_prefixes and db.session.scalar(HAS_PREFIX, {"word": word}):
+        _known_prefixes.add(word)
+    return word in _known_prefixes
 
 
 def _find_corrections(word: str) -> list[str]:
-    if len(word) < MIN_CORRECTED_WORD_LENGTH or not word.isalpha():
-        return []
     swapped_words = [
         word[:index] + word[index + 1] + word[index] + word[index + 2 :]
         for index in range(len(word) - 1)
     ]
     terms = db.session.scalars(SIMILAR_TERMS, {"word": word, "swapped_words": swapped_words}).all()
-    if any(term.startswith(word) for term in terms):
-        return []
     ratios = {term: SequenceMatcher(None, word, term).ratio() for term in terms}
     best_ratio = max([MIN_CORRECTION_RATIO, *ratios.values()])
     return [term for term in terms if ratios[term] == best_ratio or term in swapped_words]
