@@ -82,6 +82,9 @@ test("verification and denied permissions", async ({ openApp }) => {
 	await pressButton(page, "Send for review");
 	await findText(page, "Turn on notifications?").waitFor();
 	await captureScreen(page, "verification-pending");
+	await page.goto("/add-friend/damaged");
+	await findText(page, "No driver found").waitFor();
+	await captureScreen(page, "friends-damaged-link");
 });
 
 test("verification queue", async ({ openApp }) => {

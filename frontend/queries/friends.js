@@ -58,12 +58,13 @@ export const useFriendRequestCount = (direction) =>
 export const useBlockedDriversQuery = () =>
 	usePagedQuery({ queryKey: queryKeys.friends.part("blocked"), path: "/blocks" });
 
-export const useRelationshipQuery = (driverId) =>
+export const useRelationshipQuery = (driverId, options) =>
 	useQuery({
 		queryKey: queryKeys.friends.detail(driverId),
 		/** @returns {Promise<import("../services/apiTypes").components["schemas"]["RelationshipResponse"]>} */
 		queryFn: () => httpClient.get(`/friends/${driverId}`),
 		staleTime: 0,
+		...options,
 	});
 
 const FRIENDSHIP_CALLS = {

@@ -23,7 +23,5 @@ def register_sockets(app: APIFlask, settings: Settings) -> None:
         # The token travels in the handshake and never in a cookie, so no origin gains by it.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_FRAME_BYTES,
-        ping_interval=15,
-        ping_timeout=15,
         client_manager=ResyncingRedisManager(settings.redis_url) if settings.redis_url else None,
     )

@@ -6,6 +6,7 @@ import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { useRelationshipQuery } from "../../queries/friends";
+import { isDriverId } from "../../utils/friendCodes";
 
 const NOTICES = {
 	none: {
@@ -28,8 +29,10 @@ const NOTICES = {
 };
 
 export const AddFriendScreen = ({ navigation, route }) => {
-	const relationshipQuery = useRelationshipQuery(route.params.driverId);
-	const isMissing = relationshipQuery.error?.status === 404;
+	const { driverId } = route.params;
+	const isValidId = isDriverId(driverId);
+	const relationshipQuery = useRelationshipQuery(driverId, { enabled: isValidId });
+	const isMissing = !isValidId || relationshipQuery.error?.status === 404;
 	const { data } = relationshipQuery;
 	const scannedDriver = !isMissing && data?.relationship !== "self" && data?.driver;
 	const scanAgain = () => navigation.replace("ScanCode");
