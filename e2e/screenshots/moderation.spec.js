@@ -10,7 +10,7 @@ const captureSection = async (page, buttonName, fileName) => {
 };
 
 test("profile and settings", async ({ openApp }) => {
-	const device = { permissions: { notifications: "denied" } };
+	const device = { permissions: { push: "denied" } };
 	const page = await openApp({
 		driver: await signInSeededDriver(),
 		path: "/profile",

@@ -28,7 +28,7 @@ class Job(Base):
     apply_url: Mapped[str]
     posted_at: Mapped[datetime]
     expires_at: Mapped[datetime]
-    # Every prefix of every word of the title, employer and region.
+    # See services/job_search.py.
     search_terms: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
 
 

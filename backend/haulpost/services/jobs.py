@@ -22,14 +22,13 @@ from haulpost.schemas.jobs import (
     JobSearchQuery,
     JobSummaryResponse,
 )
+from haulpost.services import job_search
 from haulpost.services.accounts import lock_account
 from haulpost.services.keyset_query import KeysetQuery
 from haulpost.utils.clock import get_current_time
-from haulpost.utils.text import normalize_search_text
 
 MAX_SAVED_JOB_COUNT = 100
 MAX_MATCH_COUNT = 100
-MAX_SEARCH_TERM_LENGTH = 12
 COMBINED_ENDORSEMENTS = {Endorsement.HAZMAT, Endorsement.TANKER}
 
 LISTINGS = select(*(Job.__table__.c[name] for name in JobListing.model_fields))
@@ -52,7 +51,14 @@ def expand_endorsements(endorsements: Iterable[str]) -> set[str]:
 
 def list_matching_jobs(user: User, query: JobQuery) -> JobPage:
     parameters = _build_match_parameters(user, query)
-    matches = _build_match_query(bool(parameters["job_type"]), bool(parameters["search_terms"]))
+    search_condition = None
+    if terms := job_search.split_search_text(query.q):
+        ids = job_search.find_candidate_ids(
+            terms, parameters["job_type"], user.experience_years, parameters["endorsements"]
+        )
+        parameters.update(search_terms=terms, candidate_ids=ids)
+        search_condition = job_search.HAS_TERMS if ids is None else job_search.IS_CANDIDATE
+    matches = _build_match_query(bool(parameters["job_type"]), search_condition)
     page = matches.load_page(query, **parameters)
     items = [{**row, "missing_endorsements": []} for row in page["items"]]
     return JobPage.model_validate({**page, "items": items})
@@ -63,7 +69,7 @@ def summarize_matches(user: User) -> JobSummaryResponse:
     parameters = _build_match_parameters(user, query)
     matches = (
         select(Job.id)
-        .where(*_list_match_conditions(bool(parameters["job_type"]), has_search=False))
+        .where(*_list_match_conditions(bool(parameters["job_type"])))
         .limit(MAX_MATCH_COUNT)
     )
     count_statement = select(func.count()).select_from(matches.subquery())
@@ -111,7 +117,7 @@ def unsave_job(user: User, job_id: uuid.UUID) -> None:
 
 def list_all_listings(query: JobSearchQuery) -> JobListingPage:
     """Expired and future listings too."""
-    search_terms = _split_search_text(query.q)
+    search_terms = job_search.split_search_text(query.q)
     listings = SEARCHED_LISTINGS if search_terms else ALL_LISTINGS
     return JobListingPage.model_validate(listings.load_page(query, search_terms=search_terms))
 
@@ -130,18 +136,14 @@ def update_listing(job: Job, request: JobRequest) -> Job:
     job.id = job.id or uuid.uuid4()
     job.posted_at = job.posted_at or get_current_time()
     job.required_endorsements = sorted({str(item) for item in request.required_endorsements})
-    job.search_terms = build_search_terms(f"{job.title} {job.employer} {job.region}")
+    job.search_terms = job_search.build_search_terms(
+        f"{job.title} {job.employer} {job.region}",
+        job.job_type,
+        job.min_experience_years,
+        job.required_endorsements,
+    )
     db.session.add(job)
     return job
-
-
-def build_search_terms(text: str) -> list[str]:
-    words = _split_search_text(text)
-    return sorted({word[: index + 1] for word in words for index in range(len(word))})
-
-
-def _split_search_text(text: str) -> list[str]:
-    return [word[:MAX_SEARCH_TERM_LENGTH] for word in normalize_search_text(text).split()]
 
 
 def _build_match_parameters(user: User, query: JobQuery) -> dict[str, Any]:
@@ -150,22 +152,23 @@ def _build_match_parameters(user: User, query: JobQuery) -> dict[str, Any]:
         "experience_years": user.experience_years,
         "endorsements": sorted(expand_endorsements(user.endorsements)),
         "job_type": None if query.job_type == "any" else query.job_type or user.job_type,
-        "search_terms": _split_search_text(query.q),
     }
 
 
-def _list_match_conditions(has_job_type: bool, has_search: bool) -> list[ColumnElement[bool]]:
+def _list_match_conditions(has_job_type: bool) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = [IS_OPEN, IS_QUALIFIED]
     if has_job_type:
         conditions.append(Job.job_type == bindparam("job_type"))
-    if has_search:
-        conditions.append(HAS_SEARCH_TERMS)
     return conditions
 
 
 @cache
-def _build_match_query(has_job_type: bool, has_search: bool) -> KeysetQuery:
-    statement = LISTINGS.where(*_list_match_conditions(has_job_type, has_search))
+def _build_match_query(
+    has_job_type: bool, search_condition: ColumnElement[bool] | None
+) -> KeysetQuery:
+    statement = LISTINGS.where(*_list_match_conditions(has_job_type))
+    if search_condition is not None:
+        statement = statement.where(search_condition)
     return KeysetQuery(statement, Job.posted_at, Job.id)
 
 

@@ -4,7 +4,7 @@ import factory
 
 from haulpost.models.accounts import JobType
 from haulpost.models.jobs import Job
-from haulpost.services.jobs import build_search_terms
+from haulpost.services.job_search import build_search_terms
 from haulpost.utils.clock import get_current_time
 from tests.factories.base import ModelFactory
 
@@ -24,5 +24,10 @@ class JobFactory(ModelFactory):
     posted_at = factory.LazyFunction(get_current_time)
     expires_at = factory.LazyFunction(lambda: get_current_time() + timedelta(days=30))
     search_terms = factory.LazyAttribute(
-        lambda job: build_search_terms(f"{job.title} {job.employer} {job.region}")
+        lambda job: build_search_terms(
+            f"{job.title} {job.employer} {job.region}",
+            job.job_type,
+            job.min_experience_years,
+            job.required_endorsements,
+        )
     )

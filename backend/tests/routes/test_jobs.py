@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from haulpost.services import jobs
+from haulpost.services import job_search, jobs
 from haulpost.utils.clock import get_current_time
 from tests.factories.accounts import UserFactory
 from tests.factories.jobs import JobFactory
@@ -76,6 +76,21 @@ def test_search_finds_word_prefixes_of_title_employer_and_region(client, text):
     JobFactory(title="Flatbed")
 
     assert list_titles(client, q=text) == ["Reefer"]
+
+
+@pytest.mark.parametrize("max_candidate_count", [0, 200])
+def test_search_with_many_or_few_matches_applies_the_requirements(
+    app_context, monkeypatch, max_candidate_count
+):
+    monkeypatch.setattr(job_search, "MAX_CANDIDATE_COUNT", max_candidate_count)
+    JobFactory(title="Fuel tanker", required_endorsements=["H", "N"], min_experience_years=2)
+    JobFactory(title="Tanker doubles", required_endorsements=["N", "T"])
+    JobFactory(title="Tanker trainer", min_experience_years=4)
+    JobFactory(title="Local tanker", job_type="local")
+    JobFactory(title="Flatbed")
+    client = create_client(UserFactory(endorsements=["X"], experience_years=3))
+
+    assert list_titles(client, q="tank") == ["Fuel tanker"]
 
 
 def test_search_treats_wildcards_as_text(client):
