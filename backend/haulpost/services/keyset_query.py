@@ -31,7 +31,7 @@ class KeysetQuery:
             statement = statement.where(key < last_key).order_by(
                 time_column.desc(), id_column.desc()
             )
-        self._statement = statement.limit(bindparam("row_limit"))
+        self.statement = statement.limit(bindparam("row_limit"))
         self._key_names = (time_column.key, id_column.key)
         first_year = 1970 if is_oldest_first else 9999
         self._first_key = (datetime(first_year, 1, 1, tzinfo=UTC), uuid.UUID(int=0))
@@ -42,7 +42,7 @@ class KeysetQuery:
             decode_cursor(query.cursor, TimeCursor) if query.cursor else self._first_key
         )
         parameters.update(last_time=last_time, last_id=last_id, row_limit=query.limit + 1)
-        result = db.session.execute(self._statement, parameters)
+        result = db.session.execute(self.statement, parameters)
         names = list(result.keys())
         rows = [dict(zip(names, row, strict=True)) for row in result.all()]
         items, next_cursor = split_page(

@@ -23,27 +23,28 @@ def _select_name(user_id: Any) -> Any:
 def _build_log_query() -> KeysetQuery:
     """A verification holds its own decision, so the log reads it from there."""
     is_approved = Verification.status == VerificationStatus.APPROVED
+    actions = select(
+        ModerationAction.id,
+        ModerationAction.created_at,
+        ModerationAction.moderator_id,
+        ModerationAction.driver_id,
+        cast(ModerationAction.kind, Text).label("kind"),
+        cast(ModerationAction.target_type, Text).label("target_type"),
+        ModerationAction.target_name,
+    )
+    decisions = select(
+        Verification.id,
+        Verification.decided_at,
+        Verification.reviewer_id,
+        Verification.user_id,
+        cast(case((is_approved, ActionKind.APPROVE.value), else_=ActionKind.REJECT.value), Text),
+        literal(ActionTargetType.VERIFICATION.value, Text),
+        cast(null(), Text),
+    )
+    # Each side is cut to one page first, so that the union never sorts a whole table.
     entries = union_all(
-        select(
-            ModerationAction.id,
-            ModerationAction.created_at,
-            ModerationAction.moderator_id,
-            ModerationAction.driver_id,
-            cast(ModerationAction.kind, Text).label("kind"),
-            cast(ModerationAction.target_type, Text).label("target_type"),
-            ModerationAction.target_name,
-        ),
-        select(
-            Verification.id,
-            Verification.decided_at,
-            Verification.reviewer_id,
-            Verification.user_id,
-            cast(
-                case((is_approved, ActionKind.APPROVE.value), else_=ActionKind.REJECT.value), Text
-            ),
-            literal(ActionTargetType.VERIFICATION.value, Text),
-            cast(null(), Text),
-        ),
+        KeysetQuery(actions, ModerationAction.created_at, ModerationAction.id).statement,
+        KeysetQuery(decisions, Verification.decided_at, Verification.id).statement,
     ).subquery()
     statement = select(
         entries,
