@@ -5,15 +5,14 @@ from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
-import polyline
 import shapely
 from numpy.typing import NDArray
 
 from haulpost.utils.geography import EARTH_RADIUS_M, METERS_PER_MILE, Position
+from haulpost.utils.polylines import decode_polyline, encode_polyline
 
 Floats = NDArray[np.float64]
 
-POLYLINE_PRECISION = 6
 MAX_VERTEX_COUNT = 2000
 # About 10 m. It doubles until the line is short enough.
 FIRST_TOLERANCE_DEGREES = 1e-4
@@ -42,9 +41,7 @@ class Outline:
         self._segment_tree = shapely.STRtree(np.asarray(segments))
 
     def encode(self) -> str:
-        return str(
-            polyline.encode(self._vertices[:, :2].tolist(), POLYLINE_PRECISION, geojson=True)
-        )
+        return encode_polyline(self._vertices[:, :2])
 
     def get_position(self, mile: float) -> Position:
         return Position(
@@ -110,7 +107,7 @@ class Outline:
 @lru_cache(maxsize=64)
 def build_outline(geometry: str, distance_mi: float) -> Outline:
     """Distances are measured on the full line, and scaled to the engine's `distance_mi`."""
-    lats, lngs = np.array(polyline.decode(geometry, POLYLINE_PRECISION)).T
+    lngs, lats = decode_polyline(geometry).T
     lng_steps = np.diff(lngs) * np.cos(np.radians((lats[:-1] + lats[1:]) / 2))
     lengths = np.concatenate([[0], np.cumsum(np.hypot(np.diff(lats), lng_steps))])
     miles = lengths * distance_mi / (lengths[-1] or 1)

@@ -5,9 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 
 import httpx
-import numpy as np
 import orjson
-import polyline
 
 from haulpost.errors import UnavailableError
 from haulpost.providers.routing.units import (
@@ -16,7 +14,7 @@ from haulpost.providers.routing.units import (
 )
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position
-from haulpost.utils.outline import POLYLINE_PRECISION
+from haulpost.utils.polylines import decode_polyline
 from haulpost.utils.vertices import Coordinates
 
 TIMEOUT_SECONDS = 12
@@ -99,9 +97,7 @@ class ValhallaClient:
         return [
             EngineLeg(
                 shape=leg["shape"],
-                coordinates=np.array(
-                    polyline.decode(leg["shape"], POLYLINE_PRECISION, geojson=True)
-                ),
+                coordinates=decode_polyline(leg["shape"]),
                 distance_mi=leg["summary"]["length"],
                 duration_min=leg["summary"]["time"] / 60,
                 has_tolls=leg["summary"].get("has_toll", False),

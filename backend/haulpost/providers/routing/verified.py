@@ -6,7 +6,6 @@ from itertools import accumulate
 from typing import Any
 
 import numpy as np
-import polyline
 import structlog
 from sqlalchemy import select
 
@@ -27,7 +26,7 @@ from haulpost.providers.routing.valhalla import (
 )
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position
-from haulpost.utils.outline import POLYLINE_PRECISION
+from haulpost.utils.polylines import encode_polyline
 
 logger = structlog.get_logger()
 
@@ -142,11 +141,7 @@ def _wait_for_baseline(baseline: Future[list[EngineLeg] | None]) -> list[EngineL
 
 
 def _join_shapes(legs: list[EngineLeg]) -> str:
-    if len(legs) == 1:
-        return legs[0].shape
-    coordinates = np.concatenate([leg.coordinates for leg in legs]).tolist()
-    shape: str = polyline.encode(coordinates, POLYLINE_PRECISION, geojson=True)
-    return shape
+    return encode_polyline(np.concatenate([leg.coordinates for leg in legs]))
 
 
 def _list_stop_positions(legs: list[EngineLeg]) -> list[Position]:
