@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "./queryKeys";
+import { snapToGrid } from "../utils/grid";
 import { useAdapters } from "../context/AdaptersContext";
 import { httpClient } from "../services/httpClient";
 
@@ -14,11 +15,9 @@ export const usePlaceSearchQuery = (text) =>
 		placeholderData: keepPreviousData,
 	});
 
-/** Names the town near a position. About a mile of precision is all that leaves the phone. */
-export const fetchNearestCity = ({ lat, lng }) =>
-	httpClient.get("/geocoding/reverse", {
-		params: { lat: lat.toFixed(2), lng: lng.toFixed(2) },
-	});
+/** Names the town near a position. Only the position's grid cell leaves the phone. */
+export const fetchNearestCity = (position) =>
+	httpClient.get("/geocoding/reverse", { params: snapToGrid(position) });
 
 /** Asks for permission if needed. Resolves to { status, place }, with a place when "granted". */
 export const useCurrentPlaceMutation = () => {
