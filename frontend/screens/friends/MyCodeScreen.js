@@ -1,14 +1,14 @@
-import { Share, StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { DriverCard } from "./DriverCard";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
-import { useSnackbar } from "../../components/Snackbar";
 import { Row } from "../../components/Stacks";
 import { VerificationNotice } from "../../components/VerificationNotice";
 import { usePalette } from "../../context/PaletteContext";
+import { useShareText } from "../../hooks/useShareText";
 import { useAccount } from "../../queries/accounts";
 import { RADII } from "../../theme/metrics";
 import { createFriendLink } from "../../utils/friendCodes";
@@ -18,11 +18,10 @@ const MAX_CODE_SIZE = 240;
 export const MyCodeScreen = ({ navigation }) => {
 	const palette = usePalette();
 	const account = useAccount();
-	const { showError } = useSnackbar();
+	const shareText = useShareText();
 	const codeSize = Math.min(MAX_CODE_SIZE, useWindowDimensions().width * 0.6);
 	const link = createFriendLink(account.id);
-	const shareLink = () =>
-		Share.share({ message: `Add me on Haulpost: ${link}` }).catch(showError);
+	const shareLink = () => shareText(`Add me on Haulpost: ${link}`);
 
 	return (
 		<Screen
