@@ -1,12 +1,14 @@
 import * as Location from "expo-location";
 
-const MAX_POSITION_AGE_MS = 60_000;
+// A driver reads this position out to a dispatcher, and a truck covers a mile in a minute.
+const MAX_POSITION_AGE_MS = 3_000;
+const REQUIRED_ACCURACY_M = 100;
 const TIMEOUT_MS = 15_000;
 
 const readFreshPosition = () =>
 	new Promise((resolve, reject) => {
 		const timer = setTimeout(() => reject(new Error("position timed out")), TIMEOUT_MS);
-		Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+		Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
 			.then(resolve, reject)
 			.finally(() => clearTimeout(timer));
 	});
@@ -25,8 +27,10 @@ export const position = {
 		}
 		try {
 			const { coords } =
-				(await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-				(await readFreshPosition());
+				(await Location.getLastKnownPositionAsync({
+					maxAge: MAX_POSITION_AGE_MS,
+					requiredAccuracy: REQUIRED_ACCURACY_M,
+				})) ?? (await readFreshPosition());
 			return { status, position: { lat: coords.latitude, lng: coords.longitude } };
 		} catch {
 			return { status: "unavailable" };

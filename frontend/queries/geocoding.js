@@ -1,9 +1,9 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "./queryKeys";
-import { snapToGrid } from "../utils/grid";
 import { useAdapters } from "../context/AdaptersContext";
 import { httpClient } from "../services/httpClient";
+import { snapToGrid } from "../utils/grid";
 
 export const usePlaceSearchQuery = (text) =>
 	useQuery({

@@ -1,14 +1,13 @@
 """Changes to an account that need its password."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from haulpost.errors import InvalidInputError
 from haulpost.extensions import db
 from haulpost.models.accounts import User
-from haulpost.models.auth import AuthToken, PasswordResetCode, SocketConnection
-from haulpost.services.auth import hash_token
+from haulpost.models.auth import PasswordResetCode
+from haulpost.services.auth import revoke_other_tokens
 from haulpost.services.passwords import hash_password, verify_password
-from haulpost.services.realtime import close_sockets
 
 
 def require_password(user: User, password: str) -> None:
@@ -21,9 +20,5 @@ def change_password(user: User, current_token: str, password: str, new_password:
     """Signs out every device but the one with `current_token`."""
     require_password(user, password)
     user.password_hash = hash_password(new_password)
-    is_other = (AuthToken.user_id == user.id) & (AuthToken.token_hash != hash_token(current_token))
-    close_sockets(
-        db.session.scalars(select(SocketConnection.socket_id).join(AuthToken).where(is_other))
-    )
-    db.session.execute(delete(AuthToken).where(is_other))
+    revoke_other_tokens(user, current_token)
     db.session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user.id))

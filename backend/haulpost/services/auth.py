@@ -72,6 +72,12 @@ def revoke_all_tokens(user: User) -> None:
     _delete_tokens(AuthToken.user_id == user.id)
 
 
+def revoke_other_tokens(user: User, kept_token: str) -> None:
+    _delete_tokens(
+        (AuthToken.user_id == user.id) & (AuthToken.token_hash != hash_token(kept_token))
+    )
+
+
 def register_push_token(token: str, request: PushTokenRequest) -> None:
     """Move the push token to this sign-in: a phone that signed out offline still holds it."""
     db.session.execute(

@@ -25,7 +25,9 @@ def decode_polyline(text: str) -> Coordinates:
     shifts = CHUNK_BITS * (np.arange(len(chunks)) - np.repeat(starts, ends - starts))
     numbers = np.add.reduceat((chunks & CHUNK_MASK) << shifts, starts)
     differences = np.where(numbers & 1, ~(numbers >> 1), numbers >> 1)
-    return np.cumsum(differences.reshape(-1, 2), axis=0)[:, ::-1] / UNITS_PER_DEGREE
+    units = np.cumsum(differences.reshape(-1, 2), axis=0)
+    coordinates: Coordinates = units[:, ::-1] / UNITS_PER_DEGREE
+    return coordinates
 
 
 def encode_polyline(coordinates: Coordinates) -> str:

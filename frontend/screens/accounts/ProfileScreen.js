@@ -42,7 +42,7 @@ export const ProfileScreen = ({ navigation }) => {
 					icon="pencil"
 					label="Edit"
 					accessibilityLabel="Edit profile"
-					onPress={linkTo("EditProfile")}
+					onPress={linkTo("ProfileForm")}
 				/>
 			}
 		>

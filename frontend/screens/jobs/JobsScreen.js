@@ -99,7 +99,7 @@ export const JobsScreen = ({ navigation }) => {
 				<SegmentedControl options={VIEWS} value={view} onChange={setView} />
 			</Column>
 			{view === "matches" ? (
-				<MatchingJobs onEditProfile={() => navigation.navigate("EditProfile")} />
+				<MatchingJobs onEditProfile={() => navigation.navigate("ProfileForm")} />
 			) : (
 				<PagedList
 					query={savedJobsQuery}

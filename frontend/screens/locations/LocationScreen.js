@@ -15,19 +15,17 @@ import { MapPin } from "../../components/map/MapPin";
 import { MapScreen } from "../../components/map/MapScreen";
 import { SatelliteViewer } from "../../components/map/SatelliteViewer";
 import { SheetList } from "../../components/map/SheetList";
-import { MenuSheet } from "../../components/MenuSheet";
 import { ModalSheet } from "../../components/ModalSheet";
 import { QueryState } from "../../components/QueryState";
 import { QueuedWriteStatus } from "../../components/QueuedWriteStatus";
 import { ReportSheet } from "../../components/ReportSheet";
 import { Screen } from "../../components/Screen";
 import { SectionLabel } from "../../components/SectionLabel";
-import { SendToFriendSheet } from "../../components/SendToFriendSheet";
+import { ShareSheet } from "../../components/ShareSheet";
 import { useSnackbar } from "../../components/Snackbar";
 import { Column, Row } from "../../components/Stacks";
 import { useCallPhone } from "../../hooks/useCallPhone";
 import { useOpenPlanner } from "../../hooks/useRouteTo";
-import { useShareText } from "../../hooks/useShareText";
 import { useAccount } from "../../queries/accounts";
 import { useLocationQuery, useReviewsQuery } from "../../queries/locations";
 import { selectTripDraft, stopInserted } from "../../store/tripDraft";
@@ -85,9 +83,7 @@ const LocationDetail = ({ navigation, location }) => {
 	const queuedReviews = useQueuedReviews(location.id);
 	const addToRoute = useAddToRoute();
 	const callPhone = useCallPhone();
-	const shareText = useShareText();
 	const [openSheet, setOpenSheet] = useState(null);
-	const [isSending, setIsSending] = useState(false);
 	const [reportKinds, setReportKinds] = useState([]);
 	const [reportedReviewId, setReportedReviewId] = useState(null);
 	const hasOwnReview = queuedReviews.length > 0 || reviewsQuery.data?.[0]?.isOwn;
@@ -118,6 +114,15 @@ const LocationDetail = ({ navigation, location }) => {
 	const header = (
 		<>
 			<View style={styles.spacer} />
+			{account.role === "moderator" && (
+				<IconButton
+					icon="create-outline"
+					label="Edit this location"
+					onPress={() =>
+						navigation.navigate("LocationEditor", { locationId: location.id })
+					}
+				/>
+			)}
 			<IconButton
 				icon="earth"
 				label="Satellite view"
@@ -242,28 +247,11 @@ const LocationDetail = ({ navigation, location }) => {
 				isOpen={openSheet === "review"}
 				onClose={closeSheet}
 			/>
-			<MenuSheet
-				title="Share"
+			<ShareSheet
+				text={describeForSharing(location)}
+				locationId={location.id}
 				isOpen={openSheet === "share"}
 				onClose={closeSheet}
-				items={[
-					{
-						icon: "chatbubble",
-						label: "Send to a friend",
-						onPress: () => setIsSending(true),
-					},
-					{
-						icon: "share-outline",
-						tone: "neutral",
-						label: "Share another way",
-						onPress: () => shareText(describeForSharing(location)),
-					},
-				]}
-			/>
-			<SendToFriendSheet
-				locationId={location.id}
-				isOpen={isSending}
-				onClose={() => setIsSending(false)}
 			/>
 			<SatelliteViewer
 				place={openSheet === "satellite" ? convertToStop(location) : null}

@@ -1,12 +1,14 @@
+import { useState } from "react";
+
 import { describeEta } from "./itinerary";
 import { Button } from "../../components/Button";
 import { Chip, ChipBar } from "../../components/Chip";
 import { SatelliteViewer } from "../../components/map/SatelliteViewer";
+import { ShareSheet } from "../../components/ShareSheet";
 import { Row } from "../../components/Stacks";
-import { useShareText } from "../../hooks/useShareText";
 
 export const RouteActions = ({ itinerary, hasSchedule, onGatePress, onHoursPress }) => {
-	const shareText = useShareText();
+	const [isSharing, setIsSharing] = useState(false);
 	return (
 		<Row gap={8}>
 			<Button
@@ -22,10 +24,17 @@ export const RouteActions = ({ itinerary, hasSchedule, onGatePress, onHoursPress
 					icon="share-outline"
 					isFlexible
 					disabled={!itinerary}
-					onPress={() => shareText(describeEta(itinerary))}
+					onPress={() => setIsSharing(true)}
 				/>
 			) : (
 				<Button label="Plan my day" icon="time" isFlexible onPress={onHoursPress} />
+			)}
+			{hasSchedule && itinerary && (
+				<ShareSheet
+					text={describeEta(itinerary)}
+					isOpen={isSharing}
+					onClose={() => setIsSharing(false)}
+				/>
 			)}
 		</Row>
 	);

@@ -10,7 +10,7 @@ import {
 import { FormScreen } from "../../components/FormScreen";
 import { useAccount, useUpdateProfileMutation } from "../../queries/accounts";
 
-export const EditProfileScreen = () => {
+export const ProfileFormScreen = () => {
 	const account = useAccount();
 	const form = useForm({ defaultValues: getProfileFormValues(account) });
 	const updateProfile = useUpdateProfileMutation();
