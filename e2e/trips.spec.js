@@ -11,6 +11,7 @@ const {
 	pressButton,
 } = require("./support/controls");
 const { createDriver, expect, setOffline, test } = require("./support/fixtures");
+const { createFriend } = require("./support/friends");
 const {
 	chooseStop,
 	enterRestedHours,
@@ -138,4 +139,21 @@ test("hours are asked for, never assumed", async ({ openApp }) => {
 	await pressButton(page, "Save hours");
 
 	await expect(findText(page, "Enter 0:00 to 11:00.")).toBeVisible();
+});
+
+test("an arrival time can be sent to a friend", async ({ openApp }) => {
+	const driver = await createDriver();
+	const friend = await createFriend(driver, "Rosa Q.");
+	const page = await openApp({ driver, path: "/trip" });
+	await planTrip(page, "Denver, CO", "Omaha, NE");
+	await pressButton(page, "Plan my day");
+	await enterRestedHours(page);
+
+	await pressButton(page, "Share ETA");
+	await pressButton(page, "Send to a friend");
+	await pressButton(page, "Send to Rosa Q.");
+
+	await expect
+		.poll(async () => JSON.stringify(await friend.callApi("GET", "/conversations")))
+		.toContain("Omaha, NE");
 });

@@ -73,9 +73,8 @@ def revoke_all_tokens(user: User) -> None:
 
 
 def revoke_other_tokens(user: User, kept_token: str) -> None:
-    _delete_tokens(
-        (AuthToken.user_id == user.id) & (AuthToken.token_hash != hash_token(kept_token))
-    )
+    is_other = AuthToken.token_hash != hash_token(kept_token)
+    _delete_tokens((AuthToken.user_id == user.id) & is_other)
 
 
 def register_push_token(token: str, request: PushTokenRequest) -> None:
