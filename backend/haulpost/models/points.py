@@ -46,3 +46,13 @@ class WeeklyScore(Base):
     week_key: Mapped[str]
     points: Mapped[int]
     reached_at: Mapped[datetime]
+
+
+class WeeklyScoreCount(Base):
+    """How many WeeklyScore rows have each score, so that a rank needs no count of every driver."""
+
+    __tablename__ = "weekly_score_counts"
+
+    week_key: Mapped[str] = mapped_column(primary_key=True)
+    points: Mapped[int] = mapped_column(primary_key=True)
+    driver_count: Mapped[int]

@@ -54,7 +54,9 @@ def list_posts(viewer: User, query: FeedQuery) -> PostPage:
         word_count=len(words),
     )
     rows = db.session.execute(statement, parameters).all()
-    items, next_cursor = split_page(rows, query.limit, lambda row: (row.created_at, row.id))
+    page_rows, next_cursor = split_page(rows, query.limit, lambda row: (row.created_at, row.id))
+    # pydantic reads dictionaries several times faster than rows.
+    items = [row._asdict() for row in page_rows]
     return PostPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 

@@ -5,7 +5,7 @@ from sqlalchemy.orm import aliased
 
 from haulpost.extensions import db
 from haulpost.models.accounts import User
-from haulpost.models.points import WeeklyScore
+from haulpost.models.points import WeeklyScore, WeeklyScoreCount
 from haulpost.schemas.points import LeaderboardResponse, OwnStanding
 from haulpost.services.points import DAILY_LIMIT, select_points_since
 from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
@@ -32,7 +32,15 @@ def _select_top_scores() -> Select[Any, Any]:
 
 def _select_standing() -> Select[Any, Any, Any, Any, Any]:
     own, other = aliased(WeeklyScore), aliased(WeeklyScore)
-    is_higher = and_(other.week_key == own.week_key, other.points > own.points)
+    is_higher = and_(
+        WeeklyScoreCount.week_key == own.week_key,
+        WeeklyScoreCount.points > own.points,
+        WeeklyScoreCount.driver_count > 0,
+    )
+    higher_count = select(func.coalesce(func.sum(WeeklyScoreCount.driver_count), 0)).where(
+        is_higher
+    )
+    next_points = select(func.min(WeeklyScoreCount.points)).where(is_higher)
     is_earlier_tie = and_(
         other.week_key == own.week_key,
         other.points == own.points,
@@ -42,9 +50,9 @@ def _select_standing() -> Select[Any, Any, Any, Any, Any]:
     return (
         select(
             own.points,
-            select(func.count()).where(is_higher).correlate(own).scalar_subquery(),
+            higher_count.correlate(own).scalar_subquery(),
             select(func.count()).where(is_earlier_tie).correlate(own).scalar_subquery(),
-            select(func.min(other.points)).where(is_higher).correlate(own).scalar_subquery(),
+            next_points.correlate(own).scalar_subquery(),
             points_today.scalar_subquery(),
         )
         .select_from(select(literal(1)).subquery())

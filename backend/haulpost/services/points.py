@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from haulpost.extensions import db
 from haulpost.models.accounts import User
 from haulpost.models.badges import BadgeCounter
-from haulpost.models.points import PointEvent, PointKind, WeeklyScore
+from haulpost.models.points import PointEvent, PointKind, WeeklyScore, WeeklyScoreCount
 from haulpost.services.accounts import lock_account
 from haulpost.services.badges import add_progress
 from haulpost.utils.clock import get_current_time
@@ -90,7 +90,10 @@ def refresh_weekly_score(user_id: uuid.UUID, moment: datetime) -> None:
             ~PointEvent.is_revoked,
         )
     ).one()
-    key = {"user_id": user_id, "week_key": get_week_key(moment)}
+    week_key = get_week_key(moment)
+    key = {"user_id": user_id, "week_key": week_key}
+    previous_points = db.session.scalar(select(WeeklyScore.points).filter_by(**key))
+    _move_driver_count(week_key, previous_points or 0, points or 0)
     if not points:
         db.session.execute(delete(WeeklyScore).filter_by(**key))
         return
@@ -99,4 +102,24 @@ def refresh_weekly_score(user_id: uuid.UUID, moment: datetime) -> None:
         insert(WeeklyScore)
         .values(**key, **score)
         .on_conflict_do_update(index_elements=list(key), set_=score)
+    )
+
+
+def _move_driver_count(week_key: str, previous_points: int, points: int) -> None:
+    if points == previous_points:
+        return
+    # In ascending order, so that two drivers who swap scores cannot deadlock.
+    changes = sorted([(previous_points, -1), (points, 1)])
+    statement = insert(WeeklyScoreCount).values(
+        [
+            {"week_key": week_key, "points": score, "driver_count": change}
+            for score, change in changes
+            if score > 0
+        ]
+    )
+    driver_count = WeeklyScoreCount.driver_count + statement.excluded.driver_count
+    db.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["week_key", "points"], set_={"driver_count": driver_count}
+        )
     )

@@ -1,6 +1,8 @@
 """Which drivers a viewer may see. `viewer_id` is a UUID, a bind parameter or a column."""
 
 import uuid
+from collections.abc import Callable, Sequence
+from types import SimpleNamespace
 from typing import Any
 
 from sqlalchemy import ColumnElement, CompoundSelect, and_, select, union_all
@@ -12,9 +14,19 @@ from haulpost.models.accounts import AccountStatus, User, VerificationState
 from haulpost.models.friends import Block, Friendship, FriendshipStatus
 
 
+class NamespaceBundle(Bundle[Any]):
+    """Yields a plain object, which pydantic reads several times faster than a Row."""
+
+    def create_row_processor(
+        self, query: Any, procs: Sequence[Callable[[Any], Any]], labels: Sequence[str]
+    ) -> Callable[[Any], Any]:
+        readers = list(zip(labels, procs, strict=True))
+        return lambda row: SimpleNamespace(**{label: read(row) for label, read in readers})
+
+
 def bundle_driver_columns(name: str) -> Bundle[Any]:
     """The columns of DriverResponse as one nested row, for lists that select no ORM objects."""
-    return Bundle(
+    return NamespaceBundle(
         name,
         User.id,
         User.display_name,

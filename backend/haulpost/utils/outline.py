@@ -1,7 +1,7 @@
 """A route's line, simplified, on which each vertex knows its distance from the origin."""
 
 from collections.abc import Sequence
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import NamedTuple
 
 import numpy as np
@@ -37,8 +37,11 @@ class Outline:
         self.miles = np.sort([*miles, *np.arange(MAX_SEGMENT_MI, miles[-1], MAX_SEGMENT_MI)])
         self.lngs, self.lats = (np.interp(self.miles, miles, axis) for axis in (lngs, lats))
         self._points = _project(self.lats, self.lngs)
+
+    @cached_property
+    def _segment_tree(self) -> shapely.STRtree:
         segments = shapely.linestrings(np.stack([self._points[:-1], self._points[1:]], axis=1))
-        self._segment_tree = shapely.STRtree(np.asarray(segments))
+        return shapely.STRtree(np.asarray(segments))
 
     def encode(self) -> str:
         return encode_polyline(self._vertices[:, :2])

@@ -120,6 +120,17 @@ def test_tie_goes_to_who_reached_the_total_first(client, driver):
     assert get_standing(client)["rank"] == 2
 
 
+def test_rank_rises_when_the_leader_loses_points(client):
+    leader = create_client(UserFactory())
+    leader_posts = create_posts(leader, 2)
+    create_posts(client)
+
+    for post in leader_posts:
+        leader.delete(f"/posts/{post['id']}")
+
+    assert get_standing(client)["rank"] == 1
+
+
 def test_own_rank_is_given_beyond_the_top_50(client):
     for _ in range(51):
         create_posts(create_client(UserFactory()))

@@ -53,9 +53,7 @@ class VerifiedRoutingProvider:
             baseline = executor.submit(self._client.request_route, baseline_request)
             legs, report = self._find_compliant_legs(request, profile)
             baseline_legs = _wait_for_baseline(baseline)
-        baseline_violations = check_compliance(
-            (leg.coordinates for leg in baseline_legs), profile
-        ).violations
+        baseline_violations = _find_baseline_violations(baseline_legs, legs or [], profile)
         if legs is None:
             return self._explain_failure(request, network, baseline_violations or report.violations)
         distance_mi = sum(leg.distance_mi for leg in legs)
@@ -138,6 +136,15 @@ def _wait_for_baseline(baseline: Future[list[EngineLeg] | None]) -> list[EngineL
     except UnavailableError as error:
         logger.warning("baseline_route_failed", reason=error.message)
         return []
+
+
+def _find_baseline_violations(
+    baseline_legs: list[EngineLeg], verified_legs: list[EngineLeg], truck: TruckDimensions
+) -> list[ExceededLimit]:
+    """A leg that the verified route shares needs no second check."""
+    verified_shapes = {leg.shape for leg in verified_legs}
+    other_legs = (leg.coordinates for leg in baseline_legs if leg.shape not in verified_shapes)
+    return check_compliance(other_legs, truck).violations
 
 
 def _join_shapes(legs: list[EngineLeg]) -> str:
