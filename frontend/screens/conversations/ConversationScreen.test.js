@@ -68,6 +68,21 @@ test("a gap in the numbering fetches what is missing", async () => {
 	expect(await screen.findByText("Mile 2")).toBeVisible();
 });
 
+test("a message seen just before leaving is marked as read", async () => {
+	await openConversation();
+	await act(async () => serverSocket.emit("message.new", createMessage(2)));
+	await screen.findByText("Mile 2");
+
+	fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+	await waitFor(() =>
+		expect(serverSocket.handleEvent).toHaveBeenCalledWith("read.receipt", {
+			conversationId: "chat-1",
+			sequence: 2,
+		}),
+	);
+});
+
 test("an unacknowledged message is repeated over HTTP with the same client id", async () => {
 	await openConversation();
 	serverSocket.handleEvent.mockImplementation((name) =>

@@ -1,35 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
 import { MessageRow } from "./MessageRow";
+import { useReadReceipts } from "./useReadReceipts";
 import { useThreadRows } from "./useThreadRows";
 import { Button } from "../../components/Button";
 import { QueryState } from "../../components/QueryState";
 import { usePalette } from "../../context/PaletteContext";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useIsForeground } from "../../hooks/useIsForeground";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { useMarkReadMutation, useOlderMessagesMutation } from "../../queries/messages";
+import { useOlderMessagesMutation } from "../../queries/messages";
 import { GUTTER } from "../../theme/metrics";
 
 const NO_MESSAGES = [];
 // A new message scrolls into view only while the driver is this close to the bottom.
 const SCROLL_BEHAVIOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
-
-/** Marks the thread as read, as far as it is complete, while the driver can see it. */
-const useReadReceipts = (conversationId, thread) => {
-	const { mutate: markRead } = useMarkReadMutation(conversationId);
-	const isFocused = useIsFocused();
-	const isForeground = useIsForeground();
-	const canReport = useIsOnline() && isFocused && isForeground;
-	const sequence = useDebouncedValue(thread?.synced?.sequence);
-	useEffect(() => {
-		if (canReport && sequence) {
-			markRead(sequence);
-		}
-	}, [canReport, sequence, markRead]);
-};
 
 export const MessageList = ({ conversation, threadQuery }) => {
 	const palette = usePalette();
