@@ -13,6 +13,4 @@ const createProject = (platform) => ({
 module.exports = {
 	projects: ["ios", "android"].map(createProject),
 	testTimeout: 60_000,
-	// react-query holds five-minute garbage collection timers after the app is unmounted.
-	forceExit: true,
 };

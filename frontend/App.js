@@ -13,7 +13,9 @@ import { PaletteProvider } from "./context/PaletteContext";
 import { SessionProvider } from "./context/SessionContext";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { monitorConnectivity } from "./services/connectivity";
+import { monitorDeepLinks } from "./services/deepLinks";
 import { setApiUrl } from "./services/httpClient";
+import { removeOrphanedPhotos } from "./store/orphanedPhotos";
 import { FONT_ASSETS } from "./theme/typography";
 
 preventAutoHideAsync();
@@ -23,6 +25,10 @@ export const App = ({ adapters, apiUrl }) => {
 
 	useLayoutEffect(() => setApiUrl(apiUrl), [apiUrl]);
 	useEffect(() => monitorConnectivity(adapters.network), [adapters]);
+	useEffect(() => monitorDeepLinks(), []);
+	useEffect(() => {
+		removeOrphanedPhotos(adapters.photos).catch(adapters.crashReporter.recordError);
+	}, [adapters]);
 
 	return (
 		<GestureHandlerRootView style={styles.root}>

@@ -19,6 +19,8 @@ module.exports = {
 	android: {
 		package: APPLICATION_ID,
 		googleServicesFile: process.env.GOOGLE_SERVICES_JSON ?? "./google-services.json",
+		// The template requests it for the development menu only.
+		blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon.png",
 			monochromeImage: "./assets/adaptive-icon.png",
@@ -42,7 +44,8 @@ module.exports = {
 		[
 			"expo-image-picker",
 			{
-				photosPermission: "Haulpost attaches the photos you pick to posts and messages.",
+				photosPermission:
+					"Haulpost uses the photos you pick for posts, messages, your profile and license verification.",
 				microphonePermission: false,
 			},
 		],

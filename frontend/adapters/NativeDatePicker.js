@@ -14,6 +14,7 @@ const AndroidDialog = ({ mode, value, minimumDate, maximumDate, onChange, onClos
 			minimumDate,
 			maximumDate,
 			onDismiss: onClose,
+			onError: onClose,
 			onValueChange: (_event, date) => {
 				onClose();
 				onChange(date);
@@ -22,6 +23,7 @@ const AndroidDialog = ({ mode, value, minimumDate, maximumDate, onChange, onClos
 	);
 	useEffect(() => {
 		openDialog();
+		return () => void DateTimePickerAndroid.dismiss(mode);
 	}, [mode]);
 	return null;
 };

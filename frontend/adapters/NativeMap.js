@@ -1,12 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Fragment, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, Marker, Polyline, UrlTile } from "react-native-maps";
 
-import { MAPBOX_TILE_SIZE, getTileUrlTemplate, probeTiles } from "./mapboxTiles";
+import { TILE_SIZE_PX, getTileUrlTemplate, probeTiles } from "./mapboxTiles";
 import { useIsOnline } from "../hooks/useIsOnline";
 
 const METERS_PER_MILE = 1609.344;
 const MARKER_DRAW_TIME_MS = 500;
+const MAX_PADDING_FRACTION = 0.8;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 const convertToCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
@@ -24,6 +25,27 @@ const convertToBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta })
 	west: longitude - longitudeDelta / 2,
 	east: longitude + longitudeDelta / 2,
 });
+
+/** Google's map throws when the padding leaves no room, as large text on a small phone can. */
+const limitPadding = (padding, height) => {
+	const scale = Math.min(
+		1,
+		(height * MAX_PADDING_FRACTION) / (padding.top + padding.bottom),
+	);
+	return {
+		...padding,
+		top: Math.round(padding.top * scale),
+		bottom: Math.round(padding.bottom * scale),
+	};
+};
+
+const MapLine = ({ line: { positions, color, width } }) => (
+	<Polyline
+		coordinates={useMemo(() => positions.map(convertToCoordinate), [positions])}
+		strokeColor={color}
+		strokeWidth={width}
+	/>
+);
 
 /** Android redraws a tracked marker on every frame, so tracking ends once it has been drawn. */
 const MapMarker = ({ marker }) => {
@@ -64,14 +86,15 @@ export const NativeMap = ({
 }) => {
 	const mapRef = useRef(null);
 	const [isReady, setIsReady] = useState(false);
-	const [hasLayout, setHasLayout] = useState(false);
+	const [height, setHeight] = useState(0);
+	const hasLayout = height > 0;
 	const isOnline = useIsOnline();
 	const { south, north, west, east } = bounds;
 
 	// A change of the padding alone must not undo the driver's panning.
 	const fitCorners = useEffectEvent((corners) =>
 		mapRef.current.fitToCoordinates(corners, {
-			edgePadding: padding,
+			edgePadding: limitPadding(padding, height),
 			animated: isInteractive,
 		}),
 	);
@@ -86,7 +109,14 @@ export const NativeMap = ({
 
 	const reportTileStatus = useEffectEvent(onTileStatusChange);
 	useEffect(() => {
-		probeTiles(mapStyle).then((areTilesAvailable) => reportTileStatus(areTilesAvailable));
+		// A slow failure from before a reconnection must not replace the later result.
+		let isLatestProbe = true;
+		probeTiles(mapStyle).then(
+			(areTilesAvailable) => isLatestProbe && reportTileStatus(areTilesAvailable),
+		);
+		return () => {
+			isLatestProbe = false;
+		};
 	}, [mapStyle, isOnline]);
 
 	return (
@@ -102,39 +132,36 @@ export const NativeMap = ({
 			toolbarEnabled={false}
 			moveOnMarkerPress={false}
 			onMapReady={() => setIsReady(true)}
-			onLayout={() => setHasLayout(true)}
+			onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height || height)}
 			onPress={({ nativeEvent: { coordinate } }) =>
 				onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
 			}
 			onRegionChangeComplete={(region) => onBoundsChange?.(convertToBounds(region))}
 		>
-			<UrlTile
-				key={mapStyle}
-				urlTemplate={getTileUrlTemplate(mapStyle)}
-				tileSize={MAPBOX_TILE_SIZE}
-				shouldReplaceMapContent
-				zIndex={-2}
-			/>
-			{overlayTileUrl && (
-				<UrlTile urlTemplate={overlayTileUrl} opacity={0.7} zIndex={-1} />
-			)}
-			{circles.map((circle) => (
-				<Circle
-					key={circle.id}
-					center={convertToCoordinate(circle.center)}
-					radius={circle.radiusMi * METERS_PER_MILE}
-					strokeColor={circle.strokeColor}
-					fillColor={circle.fillColor}
+			{/* iOS stacks overlays in the order of mounting, so all are remounted with the tiles. */}
+			<Fragment key={mapStyle}>
+				<UrlTile
+					urlTemplate={getTileUrlTemplate(mapStyle)}
+					tileSize={TILE_SIZE_PX}
+					shouldReplaceMapContent
+					zIndex={-2}
 				/>
-			))}
-			{lines.map((line) => (
-				<Polyline
-					key={line.id}
-					coordinates={line.positions.map(convertToCoordinate)}
-					strokeColor={line.color}
-					strokeWidth={line.width}
-				/>
-			))}
+				{overlayTileUrl && (
+					<UrlTile urlTemplate={overlayTileUrl} opacity={0.7} zIndex={-1} />
+				)}
+				{circles.map((circle) => (
+					<Circle
+						key={circle.id}
+						center={convertToCoordinate(circle.center)}
+						radius={circle.radiusMi * METERS_PER_MILE}
+						strokeColor={circle.strokeColor}
+						fillColor={circle.fillColor}
+					/>
+				))}
+				{lines.map((line) => (
+					<MapLine key={line.id} line={line} />
+				))}
+			</Fragment>
 			{markers.map((marker) => (
 				<MapMarker key={marker.id} marker={marker} />
 			))}

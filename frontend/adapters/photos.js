@@ -11,8 +11,11 @@ const getDirectory = () => new Directory(Paths.document, "photos");
 // A photo holds its file name only: iOS moves the directory when the app is updated.
 const getFile = (photo) => new File(getDirectory(), photo.name);
 
-const storeResizedCopy = async ({ uri, width, height }) => {
+const saveResizedJpeg = async (uri) => {
 	const context = ImageManipulator.manipulate(uri);
+	// The picker reports a size of 0 for some providers, so the decoded size is used.
+	const original = await context.renderAsync();
+	const { width, height } = original;
 	if (Math.max(width, height) > MAX_EDGE_PX) {
 		context.resize(width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
 	}
@@ -21,13 +24,25 @@ const storeResizedCopy = async ({ uri, width, height }) => {
 		format: SaveFormat.JPEG,
 		compress: JPEG_QUALITY,
 	});
-	const photo = {
-		name: `${randomUUID()}.jpg`,
-		width: result.width,
-		height: result.height,
-	};
+	[image, original, context].forEach((nativeObject) => nativeObject.release());
+	return result;
+};
+
+const deleteIfExists = (file) => {
+	if (file.exists) {
+		file.delete();
+	}
+};
+
+const storeResizedCopy = async (asset) => {
+	const { uri, width, height } = await saveResizedJpeg(asset.uri);
+	const photo = { name: `${randomUUID()}.jpg`, width, height };
 	getDirectory().create({ idempotent: true });
-	await new File(result.uri).move(getFile(photo));
+	await new File(uri).move(getFile(photo));
+	// The picker leaves a full-size copy in the cache, which can be a driver's license.
+	if (asset.uri.startsWith(Paths.cache.uri)) {
+		deleteIfExists(new File(asset.uri));
+	}
 	return photo;
 };
 
@@ -55,10 +70,12 @@ export const photos = {
 			allowsMultipleSelection: maxCount > 1,
 			selectionLimit: maxCount,
 		});
-		return {
-			status: "granted",
-			photos: await Promise.all((assets ?? []).slice(0, maxCount).map(storeResizedCopy)),
-		};
+		const pickedPhotos = [];
+		// One at a time: a decoded 50-megapixel photo takes 200 MB.
+		for (const asset of (assets ?? []).slice(0, maxCount)) {
+			pickedPhotos.push(await storeResizedCopy(asset));
+		}
+		return { status: "granted", photos: pickedPhotos };
 	},
 	getUri: (photo) => getFile(photo).uri,
 	/** Resolves to a value for FormData.append. Rejects when the file is gone. */
@@ -69,10 +86,10 @@ export const photos = {
 		}
 		return { uri: file.uri, name: photo.name, type: "image/jpeg" };
 	},
-	remove: (photo) => {
-		const file = getFile(photo);
-		if (file.exists) {
-			file.delete();
-		}
+	remove: (photo) => deleteIfExists(getFile(photo)),
+	/** The names of all local photos, of every account. */
+	listNames: () => {
+		const directory = getDirectory();
+		return directory.exists ? directory.list().map(({ name }) => name) : [];
 	},
 };

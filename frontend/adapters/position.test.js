@@ -17,14 +17,20 @@ beforeEach(() => {
 	Location.getLastKnownPositionAsync.mockResolvedValue(null);
 });
 
+afterEach(() => jest.useRealTimers());
+
 test("reads a fresh position when no recent one is known", async () => {
 	Location.getCurrentPositionAsync.mockResolvedValue({
-		coords: { latitude: 41, longitude: -105 },
+		coords: { latitude: 41, longitude: -105, accuracy: 10 },
 	});
 
 	const result = await position.getCurrentPosition({ shouldAsk: true });
 
-	expect(result).toEqual({ status: "granted", position: { lat: 41, lng: -105 } });
+	expect(result).toEqual({
+		status: "granted",
+		position: { lat: 41, lng: -105 },
+		isApproximate: false,
+	});
 });
 
 test("reports a denied permission", async () => {
@@ -51,4 +57,37 @@ test("reports a phone without a fix as unavailable", async () => {
 	expect(await position.getCurrentPosition({ shouldAsk: true })).toEqual({
 		status: "unavailable",
 	});
+});
+
+test("reports a read that never completes as unavailable", async () => {
+	jest.useFakeTimers();
+	Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+	const reading = position.getCurrentPosition({ shouldAsk: true });
+	await jest.advanceTimersByTimeAsync(15_000);
+
+	expect(await reading).toEqual({ status: "unavailable" });
+});
+
+test("shows no location settings dialog without shouldAsk", async () => {
+	Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+	Location.getCurrentPositionAsync.mockRejectedValue(
+		new Error("location services are off"),
+	);
+
+	await position.getCurrentPosition({ shouldAsk: false });
+
+	expect(
+		Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog,
+	).toBe(false);
+});
+
+test("marks a position with an accuracy of kilometers as approximate", async () => {
+	Location.getCurrentPositionAsync.mockResolvedValue({
+		coords: { latitude: 41, longitude: -105, accuracy: 2_000 },
+	});
+
+	const { isApproximate } = await position.getCurrentPosition({ shouldAsk: true });
+
+	expect(isApproximate).toBe(true);
 });

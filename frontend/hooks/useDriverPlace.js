@@ -12,6 +12,7 @@ const POSITION_MAX_AGE_MS = 60_000;
  *
  * status           "loading", or the position adapter's status
  * position         the phone's { lat, lng } when status is "granted"
+ * isApproximate    whether the position may be miles off, as without the precise-location permission
  * place            { lat, lng, label? }: the position, or else the city that the driver typed
  * requestPosition  asks for permission, and resolves to { status, position }
  */
@@ -35,6 +36,7 @@ export const useDriverPlace = () => {
 	return {
 		status: data?.status ?? "loading",
 		position: data?.position,
+		isApproximate: data?.isApproximate ?? false,
 		place: data ? (data.position ?? typedPlace) : null,
 		requestPosition,
 		saveTypedPlace,

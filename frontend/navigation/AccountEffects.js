@@ -1,7 +1,7 @@
-import { useLinkTo } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import { useOpenPath } from "./useOpenPath";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import { useIsForeground } from "../hooks/useIsForeground";
@@ -30,16 +30,8 @@ const useSocket = () => {
 
 const usePushNotifications = () => {
 	const { push, crashReporter } = useAdapters();
-	const linkTo = useLinkTo();
 	const { mutate: sendToken } = usePushTokenMutation();
-	const openPath = useEffectEvent((path) => {
-		try {
-			linkTo(path);
-		} catch {
-			// A newer server can name a screen that this version lacks.
-			linkTo("/notifications");
-		}
-	});
+	const openPath = useEffectEvent(useOpenPath());
 
 	usePushRegistrationQuery();
 	useEffect(() => push.subscribeToToken(sendToken), [push, sendToken]);

@@ -1,12 +1,21 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../test/fakeAdapters";
-import { ACCOUNT, api, createErrorBody, createPage, renderApp } from "../test/renderApp";
+import {
+	ACCOUNT,
+	api,
+	createErrorBody,
+	createPage,
+	createPost,
+	renderApp,
+} from "../test/renderApp";
 import { serverSocket } from "../test/socketMock";
 
 const VISIBLE_ACCOUNT = { ...ACCOUNT, nearbyVisible: true };
 
 const createPush = (overrides) => ({ ...createFakeAdapters().push, ...overrides });
+const tapPush = (adapters, path) =>
+	act(async () => adapters.push.subscribeToTaps.mock.lastCall[0]({ path }));
 const listBodies = (method, url) =>
 	api.history[method]
 		.filter((request) => request.url === url)
@@ -54,6 +63,25 @@ test("opens the screen of the push that started the app", async () => {
 	await renderApp({ adapters: { push: createPush({ subscribeToTaps }) } });
 
 	expect(await screen.findByText("Nothing planned")).toBeVisible();
+});
+
+test("opens Notifications for a push with an unknown path", async () => {
+	const { adapters } = await renderApp();
+
+	await tapPush(adapters, "/newer-feature");
+
+	expect(await screen.findByRole("heading", { name: "Notifications" })).toBeVisible();
+});
+
+test("a push for another post does not take over the typed comment", async () => {
+	api.onGet(/^\/posts\/\w+$/).reply(({ url }) => [200, createPost(url.split("/")[2])]);
+	const { adapters } = await renderApp({ path: "posts/first" });
+	fireEvent.changeText(await screen.findByLabelText("Add a comment"), "For the first");
+
+	await tapPush(adapters, "/posts/second");
+
+	await screen.findByText("Text of second");
+	expect(screen.getByLabelText("Add a comment")).toHaveDisplayValue("");
 });
 
 test("invalidates the phone's push token when the session ends", async () => {

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import { Provider as StoreProvider } from "react-redux";
 
 import { useAdapters } from "../context/AdaptersContext";
@@ -18,9 +19,14 @@ export const AccountScope = ({ userId, children }) => {
 				const queryClient = createQueryClient(crashReporter);
 				restoreOfflineCopies(queryClient, store);
 				const stopSaving = saveOfflineCopies(queryClient, store);
+				// The store writes on a timer, and the system stops timers in the background.
+				const appStateSubscription = AppState.addEventListener("change", () =>
+					persistor.flush(),
+				);
 				setScope({ store, queryClient });
 				return () => {
 					stopSaving();
+					appStateSubscription?.remove();
 					persistor.flush();
 					persistor.pause();
 					queryClient.clear();

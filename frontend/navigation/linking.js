@@ -1,6 +1,7 @@
 import { createURL } from "expo-linking";
 
 import { STACK_SCREENS, TAB_SCREENS } from "./screens";
+import { subscribeToLinks, takePendingLink } from "../services/deepLinks";
 
 const mapPathsByName = (screens) =>
 	Object.fromEntries(
@@ -9,6 +10,8 @@ const mapPathsByName = (screens) =>
 
 export const createLinking = () => ({
 	prefixes: [createURL("/"), "haulpost://"],
+	getInitialURL: takePendingLink,
+	subscribe: subscribeToLinks,
 	config: {
 		// A deep link opens above the tabs, so that Back leads into the app.
 		initialRouteName: "Tabs",

@@ -3,14 +3,14 @@ import { useDispatch } from "react-redux";
 
 import { invalidateKeys } from "./mutations";
 import { keepOffline } from "./offlineCopies";
-import { uploadPhoto } from "./photos";
+import { clearPhotoCache, uploadPhoto } from "./photos";
 import { queryKeys } from "./queryKeys";
-import { useQueuedWrites } from "./writeQueue";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import { httpClient } from "../services/httpClient";
 import { deleteAccountStore } from "../store";
 import { offlineCopiesCleared } from "../store/offlineCopies";
+import { removeOrphanedPhotos } from "../store/orphanedPhotos";
 
 /** @typedef {import("../services/apiTypes").components["schemas"]} Schemas */
 
@@ -76,21 +76,20 @@ export const useChangePasswordMutation = () =>
 		mutationFn: (request) => httpClient.put("/me/password", request),
 	});
 
-/** Also removes what this phone stores for the account, unsent photos included. */
+/** Also removes what this phone stores for the account, photos included. */
 export const useDeleteAccountMutation = () => {
 	const { session, endSession } = useSession();
 	const { photos, crashReporter } = useAdapters();
 	const dispatch = useDispatch();
-	const queuedWrites = useQueuedWrites();
 	return useMutation({
 		mutationFn: (password) => httpClient.delete("/me", { data: { password } }),
 		onSuccess: async () => {
-			queuedWrites
-				.flatMap((item) => item.photos)
-				.forEach((photo) => photos.remove(photo));
 			dispatch(offlineCopiesCleared());
 			await endSession();
-			await deleteAccountStore(session.userId).catch(crashReporter.recordError);
+			await deleteAccountStore(session.userId)
+				.then(() => removeOrphanedPhotos(photos))
+				.then(clearPhotoCache)
+				.catch(crashReporter.recordError);
 		},
 	});
 };

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useDispatch } from "react-redux";
 
+import { clearPhotoCache } from "./photos";
 import { useSession } from "../context/SessionContext";
 import { httpClient } from "../services/httpClient";
 import { offlineCopiesCleared } from "../store/offlineCopies";
@@ -34,7 +35,7 @@ export const useSignOutMutation = () => {
 			httpClient.post("/auth/logout", null, { timeout: SIGN_OUT_TIMEOUT_MS }),
 		onSettled: () => {
 			dispatch(offlineCopiesCleared());
-			return endSession();
+			return endSession().then(clearPhotoCache);
 		},
 	});
 };

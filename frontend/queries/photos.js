@@ -1,3 +1,5 @@
+import { Image } from "expo-image";
+
 import { ApiError, getAuthorizationHeaders, httpClient } from "../services/httpClient";
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -7,6 +9,9 @@ export const getPhotoSource = (path) => ({
 	uri: httpClient.defaults.baseURL + path,
 	headers: getAuthorizationHeaders(),
 });
+
+/** Removes the downloaded photos, which include those of private chats. */
+export const clearPhotoCache = () => Image.clearDiskCache();
 
 /**
  * Sends a local photo as the multipart field `file`, and resolves to the response.

@@ -95,7 +95,7 @@ export const startWriteQueueRunner = ({
 		isSending = true;
 		const shouldRetry = await sendItem(item).then(
 			() => false,
-			(error) => !signal.aborted && handleFailure(item, error),
+			(error) => !signal.aborted && isQueued(item) && handleFailure(item, error),
 		);
 		isSending = false;
 		if (shouldRetry) {

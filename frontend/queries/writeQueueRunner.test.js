@@ -5,10 +5,16 @@ import { ApiError, httpClient } from "../services/httpClient";
 import { openAccountStore } from "../store";
 import { defineQueuedWrite } from "./writeQueue";
 import { startWriteQueueRunner } from "./writeQueueRunner";
-import { selectQueuedWrites, writeQueued, writeRetried } from "../store/writeQueue";
+import {
+	selectQueuedWrites,
+	writeQueued,
+	writeRemoved,
+	writeRetried,
+} from "../store/writeQueue";
 import { createFakeAdapters } from "../test/fakeAdapters";
 
 const send = jest.fn();
+const onFailed = jest.fn();
 defineQueuedWrite({ kind: "note", label: "Note", photoPurpose: "post", send });
 
 const api = new AxiosMockAdapter(httpClient);
@@ -21,12 +27,13 @@ beforeEach(async () => {
 	({ store } = await openAccountStore("driver-1"));
 	jest.useFakeTimers();
 	send.mockReset();
+	onFailed.mockReset();
 	api.reset();
 	stopRunner = startWriteQueueRunner({
 		store,
 		adapters: createFakeAdapters(),
 		onSent: () => {},
-		onFailed: () => {},
+		onFailed,
 	});
 });
 
@@ -74,6 +81,17 @@ test("marks a refused write failed and goes on", async () => {
 	await enqueueNotes(["a", "b"]);
 
 	expect([listSentIds(), listStatuses()]).toEqual([["a", "b"], ["failed"]]);
+});
+
+test("reports no failure for a write that was discarded while it was sent", async () => {
+	send.mockImplementation(async () => {
+		store.dispatch(writeRemoved("a"));
+		throw createError(422);
+	});
+
+	await enqueueNotes(["a"]);
+
+	expect(onFailed).not.toHaveBeenCalled();
 });
 
 test("sends a failed write again on request", async () => {

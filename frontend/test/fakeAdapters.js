@@ -32,6 +32,7 @@ export const createFakeAdapters = (overrides) => ({
 		getUri: (photo) => `file:///${photo.name}`,
 		createFormPart: async (photo) => photo.name,
 		remove: jest.fn(),
+		listNames: () => [],
 	},
 	position: {
 		getCurrentPosition: jest.fn(async () => ({

@@ -36,6 +36,8 @@ export const TRUCK = {
 /** The API as the app sees it. A request without a handler gets 404. */
 export const api = new AxiosMockAdapter(httpClient);
 
+// The app's timers then advance only while a test waits, and none outlives its test.
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => api.reset());
 
 export const createErrorBody = (code, fields) => ({
@@ -47,6 +49,18 @@ export const createErrorBody = (code, fields) => ({
 });
 
 export const createPage = (items) => ({ items, nextCursor: null });
+
+export const createPost = (id, likeCount = 0) => ({
+	id,
+	author: { ...ACCOUNT, id: "driver-2", displayName: "Rosa P." },
+	text: `Text of ${id}`,
+	town: id,
+	photos: [],
+	likeCount,
+	commentCount: 0,
+	isLiked: false,
+	createdAt: new Date().toISOString(),
+});
 
 /** Renders the whole app at the deep link `path`, signed in as `account` unless that is null. */
 export const renderApp = async ({

@@ -44,4 +44,8 @@ export const photos = {
 	createFormPart: async (photo) =>
 		new File([await (await fetch(getUri(photo))).blob()], photo.name),
 	remove: (photo) => localStorage.removeItem(`photo:${photo.name}`),
+	listNames: () =>
+		Object.keys(localStorage)
+			.filter((key) => key.startsWith("photo:"))
+			.map((key) => key.slice("photo:".length)),
 };

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { ACCOUNT, api, createErrorBody, renderApp } from "../../test/renderApp";
 
@@ -16,6 +17,28 @@ test("stores the token in secure storage", async () => {
 
 	await screen.findByRole("button", { name: "Your profile" });
 	expect(await adapters.secureStorage.getItem("session")).toContain("new-token");
+});
+
+test("opens a link that arrived while signed out", async () => {
+	api.onPost("/auth/login").reply(200, { token: "new-token", user: ACCOUNT });
+	Linking.addEventListener.mockClear();
+	await renderApp({ account: null });
+	Linking.addEventListener.mock.calls.forEach(([, listener]) =>
+		listener({ url: "haulpost://chats" }),
+	);
+
+	submitCredentials();
+
+	expect(await screen.findByRole("heading", { name: "Chats" })).toBeVisible();
+});
+
+test("shows the form when the stored session cannot be read", async () => {
+	const secureStorage = { getItem: () => Promise.reject(new Error("could not decrypt")) };
+	const crashReporter = { recordError: jest.fn() };
+
+	await renderApp({ account: null, adapters: { secureStorage, crashReporter } });
+
+	expect(screen.getByRole("button", { name: "Sign in" })).toBeVisible();
 });
 
 test("rejects a malformed email without a request", async () => {

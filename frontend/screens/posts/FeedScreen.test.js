@@ -1,28 +1,17 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { PostTags } from "./PostTags";
+import { createFakeAdapters } from "../../test/fakeAdapters";
 import {
-	ACCOUNT,
 	api,
 	createErrorBody,
 	createPage,
+	createPost,
 	renderApp,
 } from "../../test/renderApp";
 
 // Each row renders one PostTags, whose calls therefore count the row's renders.
 jest.mock("./PostTags", () => ({ PostTags: jest.fn(() => null) }));
-
-const createPost = (id, likeCount) => ({
-	id,
-	author: { ...ACCOUNT, id: "driver-2", displayName: "Rosa P." },
-	text: `Text of ${id}`,
-	town: id,
-	photos: [],
-	likeCount,
-	commentCount: 0,
-	isLiked: false,
-	createdAt: new Date().toISOString(),
-});
 
 const renderFeed = async (options) => {
 	api
@@ -79,7 +68,10 @@ test("a refused post keeps its text and offers Try again", async () => {
 });
 
 test("denied photo access disables attachments", async () => {
-	const photos = { pick: async () => ({ status: "denied", photos: [] }) };
+	const photos = {
+		...createFakeAdapters().photos,
+		pick: async () => ({ status: "denied", photos: [] }),
+	};
 	await renderApp({ path: "compose", adapters: { photos } });
 
 	fireEvent.press(await screen.findByLabelText("Add photos"));
