@@ -100,6 +100,7 @@ class Location(Base):
         Index(None, "truck_makes", postgresql_using="gin"),
         Index(None, "lat", "lng"),
         Index(None, "name", "id"),
+        Index("ix_locations_hidden", "name", "id", postgresql_where=text("is_hidden")),
         Index(None, "hours", "time_zone", postgresql_where=text("hours <> '24/7'")),
     )
 
@@ -178,12 +179,13 @@ class LocationReport(Base):
             "observed_at",
             postgresql_include=["level", "diesel_per_gal", "status"],
         ),
+        Index(None, "user_id", "location_id", "kind", "created_at"),
         CheckConstraint("num_nonnulls(level, diesel_per_gal, status) = 1", name="one_value"),
     )
 
     id: Mapped[PrimaryKey]
     location_id: Mapped[LocationId]
-    user_id: Mapped[UserId] = mapped_column(index=True)
+    user_id: Mapped[UserId]
     kind: Mapped[LocationReportKind]
     level: Mapped[ParkingLevel | None]
     diesel_per_gal: Mapped[Decimal | None] = mapped_column(Numeric(4, 3))

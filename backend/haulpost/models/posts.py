@@ -2,12 +2,11 @@ import uuid
 from enum import StrEnum
 from typing import Any
 
-from geoalchemy2 import Geography
-from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from haulpost.models.accounts import User
-from haulpost.models.base import Base, CreatedAt, PrimaryKey, UserId
+from haulpost.models.base import Base, CreatedAt, PrimaryKey, UserId, define_point_column
 
 
 class Topic(StrEnum):
@@ -41,11 +40,7 @@ class Post(Base):
     # The center of a grid cell, never an exact position. Other drivers see only `town`.
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    point: Mapped[Any | None] = mapped_column(
-        Geography("POINT", srid=4326, spatial_index=False),
-        Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
-        deferred=True,
-    )
+    point: Mapped[Any | None] = define_point_column()
     town: Mapped[str | None]
     like_count: Mapped[int] = mapped_column(default=0)
     comment_count: Mapped[int] = mapped_column(default=0)

@@ -19,6 +19,7 @@ class Verification(Base):
 
     __tablename__ = "verifications"
     __table_args__ = (
+        Index(None, "decided_at", "id"),
         Index(
             "ix_verifications_queue",
             "submitted_at",
