@@ -8,7 +8,7 @@ from haulpost.models.accounts import User
 from haulpost.models.nearby import NearbyPosition
 from haulpost.models.photos import PhotoPurpose
 from haulpost.schemas.accounts import ProfileUpdateRequest
-from haulpost.services.photos import delete_photos, get_own_photos
+from haulpost.services.photos import attach_photos, delete_photos
 
 
 def update_profile(user: User, request: ProfileUpdateRequest) -> User:
@@ -41,7 +41,7 @@ def _replace_avatar(user: User, photo_id: uuid.UUID | None) -> None:
     if photo_id == user.avatar_photo_id:
         return
     if photo_id:
-        get_own_photos(user, [photo_id], PhotoPurpose.AVATAR, field="avatarPhotoId")
+        attach_photos(user, [photo_id], PhotoPurpose.AVATAR, field="avatarPhotoId")
     if user.avatar_photo_id:
         delete_photos([user.avatar_photo_id])
     user.avatar_photo_id = photo_id

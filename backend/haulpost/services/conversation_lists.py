@@ -14,12 +14,15 @@ from haulpost.schemas.common import PageQuery
 from haulpost.schemas.conversations import ConversationPage
 from haulpost.schemas.notifications import UnreadCountResponse
 from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
-from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+from haulpost.services.visibility import (
+    VIEWER_ID,
+    build_visibility_condition,
+    bundle_driver_columns,
+)
 
 MAX_UNREAD_COUNT = 100
 PREVIEW_LENGTH = 120
 FIRST_KEY = (datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 
 
 def _select_visible_messages(

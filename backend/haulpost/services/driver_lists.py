@@ -14,12 +14,12 @@ from haulpost.schemas.common import PageQuery
 from haulpost.schemas.friends import DriverPage
 from haulpost.services.pagination import decode_cursor, split_page
 from haulpost.services.visibility import (
+    VIEWER_ID,
     build_visibility_condition,
     bundle_driver_columns,
     select_friend_ids,
 )
 
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 IS_PENDING = Friendship.status == FriendshipStatus.PENDING
 IS_VISIBLE = build_visibility_condition(VIEWER_ID)
 SORT_NAME = func.lower(User.display_name)

@@ -13,6 +13,7 @@ from haulpost.models.posts import Like, Post
 from haulpost.schemas.posts import FeedQuery, PostPage, PostResponse
 from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
 from haulpost.services.visibility import (
+    VIEWER_ID,
     build_visibility_condition,
     bundle_driver_columns,
     select_friend_ids,
@@ -31,7 +32,6 @@ POST_COLUMNS = [
     Post.hidden,
     Post.created_at,
 ]
-VIEWER_ID = bindparam("viewer_id", type_=Post.author_id.type)
 IS_READABLE = or_(~Post.hidden, Post.author_id == VIEWER_ID)
 
 

@@ -43,7 +43,11 @@ def build_search_terms(
     text: str, job_type: str, experience_years: int, endorsements: Iterable[str]
 ) -> list[str]:
     prefixes = {word[: index + 1] for word in split_search_text(text) for index in range(len(word))}
-    requirements = [f"type={job_type}", f"years={experience_years}", _name_set(endorsements)]
+    requirements = [
+        f"type={job_type}",
+        f"years={experience_years}",
+        _format_endorsement_term(endorsements),
+    ]
     return sorted([*prefixes, *requirements])
 
 
@@ -58,7 +62,7 @@ def find_candidate_ids(
         "required_terms": [*search_terms, *([f"type={job_type}"] if job_type else [])],
         "experience_terms": [f"years={years}" for years in range(experience_years + 1)],
         "endorsement_terms": [
-            _name_set(subset)
+            _format_endorsement_term(subset)
             for size in range(len(endorsements) + 1)
             for subset in combinations(endorsements, size)
         ],
@@ -67,5 +71,5 @@ def find_candidate_ids(
     return candidate_ids if len(candidate_ids) <= MAX_CANDIDATE_COUNT else None
 
 
-def _name_set(endorsements: Iterable[str]) -> str:
+def _format_endorsement_term(endorsements: Iterable[str]) -> str:
     return "endorsements=" + "".join(sorted(endorsements))

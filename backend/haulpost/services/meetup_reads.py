@@ -15,12 +15,15 @@ from haulpost.models.accounts import User
 from haulpost.models.meetups import Attendance, Meetup, MeetupParticipant
 from haulpost.schemas.meetups import MeetupListQuery, MeetupPage, MeetupResponse
 from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
-from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+from haulpost.services.visibility import (
+    VIEWER_ID,
+    build_visibility_condition,
+    bundle_driver_columns,
+)
 from haulpost.utils.clock import get_current_time
 
 # A meetup counts as upcoming while it is under way.
 DURATION = timedelta(hours=3)
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 
 
 def list_meetups(viewer: User, query: MeetupListQuery) -> MeetupPage:

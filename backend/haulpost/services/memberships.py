@@ -13,9 +13,12 @@ from haulpost.models.conversations import Conversation, ConversationMember, Conv
 from haulpost.models.friends import Friendship, FriendshipStatus
 from haulpost.services.connections import build_connected_condition
 from haulpost.services.friends import build_pair_condition
-from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+from haulpost.services.visibility import (
+    VIEWER_ID,
+    build_visibility_condition,
+    bundle_driver_columns,
+)
 
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 IS_FRIEND = exists().where(
     build_pair_condition(VIEWER_ID, User.id), Friendship.status == FriendshipStatus.ACCEPTED
 )

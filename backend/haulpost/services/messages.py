@@ -15,12 +15,12 @@ from haulpost.models.notifications import NotificationGroup
 from haulpost.models.photos import Photo, PhotoPurpose
 from haulpost.schemas.messages import MessageListQuery, MessagePage, MessageRequest, MessageResponse
 from haulpost.services.accounts import require_verified
-from haulpost.services.memberships import VIEWER_ID, Membership, load_membership, require_can_send
+from haulpost.services.memberships import Membership, load_membership, require_can_send
 from haulpost.services.notifications import queue_push
 from haulpost.services.pagination import decode_cursor, split_page
-from haulpost.services.photos import get_own_photos
+from haulpost.services.photos import attach_photos
 from haulpost.services.realtime import publish_event
-from haulpost.services.visibility import build_visibility_condition
+from haulpost.services.visibility import VIEWER_ID, build_visibility_condition
 from haulpost.utils.clock import get_current_time
 
 MAX_SEQUENCE = 2**31 - 1
@@ -200,7 +200,7 @@ def _store_message(
 
 def _resolve_attachment(sender: User, request: MessageRequest) -> dict[str, Any]:
     if request.type == MessageType.IMAGE and request.photo_id:
-        get_own_photos(sender, [request.photo_id], PhotoPurpose.MESSAGE, field="photoId")
+        attach_photos(sender, [request.photo_id], PhotoPurpose.MESSAGE, field="photoId")
         return {"photo_id": request.photo_id}
     if request.type == MessageType.LOCATION:
         return {"lat": request.lat, "lng": request.lng}

@@ -17,6 +17,7 @@ from haulpost.services.accounts import lock_account, require_verified
 from haulpost.services.pagination import decode_cursor, split_page
 from haulpost.services.travel_limit import check_travel_speed
 from haulpost.services.visibility import (
+    VIEWER_ID,
     build_visibility_condition,
     bundle_driver_columns,
     select_friend_ids,
@@ -29,7 +30,6 @@ RADIUS_MI = 25
 MAX_POSITION_AGE = timedelta(hours=2)
 MIN_UPDATE_INTERVAL = timedelta(minutes=5)
 
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 VIEWER_POINT = cast(
     func.ST_Point(bindparam("lng", type_=Float), bindparam("lat", type_=Float), 4326),
     Geography("POINT", srid=4326),

@@ -35,7 +35,7 @@ def store_photo(owner: User, content: bytes, purpose: PhotoPurpose) -> Photo:
     return photo
 
 
-def get_own_photos(
+def attach_photos(
     owner: User, photo_ids: Sequence[uuid.UUID], purpose: PhotoPurpose, field: str = "photoIds"
 ) -> list[Photo]:
     """Return the owner's unused uploads in the order given, and mark them as attached."""

@@ -23,7 +23,7 @@ REPORT_COUNT_TO_HIDE = 3
 
 
 def create_post(author: User, request: PostRequest) -> CreatedPostResponse:
-    attached_photos = photos.get_own_photos(author, request.photo_ids, PhotoPurpose.POST)
+    attached_photos = photos.attach_photos(author, request.photo_ids, PhotoPurpose.POST)
     post = Post(
         author_id=author.id,
         text=request.text,

@@ -5,13 +5,15 @@ from collections.abc import Callable, Sequence
 from types import SimpleNamespace
 from typing import Any
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, and_, bindparam, select, union_all
 from sqlalchemy.orm import Bundle
 
 from haulpost.errors import NotFoundError
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User, VerificationState
 from haulpost.models.friends import Block, Friendship, FriendshipStatus
+
+VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 
 
 class NamespaceBundle(Bundle[Any]):

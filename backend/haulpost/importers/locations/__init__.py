@@ -53,7 +53,7 @@ def import_locations(records: Sequence[SourceRecord]) -> LocationImportSummary:
     for record in records:
         records_by_dataset[record.dataset].append(record)
     for dataset_records in tqdm(records_by_dataset.values(), desc="Matching", leave=False):
-        index.place_dataset(dataset_records)
+        index.assign_dataset(dataset_records)
 
     added_sites = set(index.added_sites)
     changed_sites = [site for site in index.changed_sites if site not in added_sites]

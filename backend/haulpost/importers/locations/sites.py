@@ -1,4 +1,4 @@
-"""The directory in memory, into which an import places its records."""
+"""The directory in memory, to whose sites an import assigns its records."""
 
 import uuid
 from collections import defaultdict
@@ -28,7 +28,7 @@ class Site:
 class SiteIndex:
     def __init__(self, sites: Iterable[Site]) -> None:
         self.added_sites: list[Site] = []
-        # The sites that a record was placed in, each with its record from before the import.
+        # The sites that a record was assigned to, each with its record from before the import.
         self.changed_sites: dict[Site, LocationRecord] = {}
         self.merged_count = 0
         self._sites_by_cell: dict[tuple[int, int], list[Site]] = defaultdict(list)
@@ -40,34 +40,34 @@ class SiteIndex:
                 self._sites_by_source_id[source.dataset, source.source_id].append(site)
                 self._sites_by_fingerprint[_get_fingerprint(source)] = site
 
-    def place_dataset(self, sources: Iterable[SourceRecord]) -> None:
-        """Place the records of one dataset: in their known site, a matching one or a new one."""
+    def assign_dataset(self, sources: Iterable[SourceRecord]) -> None:
+        """Assign each record of one dataset to its known site, a matching one or a new one."""
         unique_sources = {_get_fingerprint(source): source for source in sources}
-        placed_sites: set[Site] = set()
-        unplaced_sources = []
+        assigned_sites: set[Site] = set()
+        unassigned_sources = []
         for fingerprint, source in unique_sources.items():
             if site := self._sites_by_fingerprint.get(fingerprint):
                 self._attach(source, site)
-                placed_sites.add(site)
+                assigned_sites.add(site)
             else:
-                unplaced_sources.append(source)
+                unassigned_sources.append(source)
 
         # Nearest pairs first, so that each side of a highway finds its own counterpart.
         pairs = [
             (is_merge, distance_m, index, site)
-            for index, source in enumerate(unplaced_sources)
+            for index, source in enumerate(unassigned_sources)
             for is_merge, distance_m, site in self._find_candidates(source)
         ]
-        placed_indexes = set()
+        assigned_indexes = set()
         for is_merge, _, index, site in sorted(pairs, key=lambda pair: pair[:3]):
-            if index not in placed_indexes and site not in placed_sites:
-                self._attach(unplaced_sources[index], site)
+            if index not in assigned_indexes and site not in assigned_sites:
+                self._attach(unassigned_sources[index], site)
                 self.merged_count += is_merge
-                placed_indexes.add(index)
-                placed_sites.add(site)
+                assigned_indexes.add(index)
+                assigned_sites.add(site)
 
-        for index, source in enumerate(unplaced_sources):
-            if index not in placed_indexes:
+        for index, source in enumerate(unassigned_sources):
+            if index not in assigned_indexes:
                 site = Site(uuid.uuid4(), source.record, sources={source.dataset: source})
                 self._sites_by_cell[_get_cell(site.record.position)].append(site)
                 self.added_sites.append(site)
@@ -85,8 +85,8 @@ class SiteIndex:
                 distance_m = compute_distance_m(position, site.record.position)
                 known = site.sources.get(source.dataset)
                 # Without ids, an edited row is recognized as another source's would be.
-                is_rival = known is not None and bool(known.source_id and source.source_id)
-                if not is_rival and is_same_site(source.record, site.record, distance_m):
+                has_other_id = known is not None and bool(known.source_id and source.source_id)
+                if not has_other_id and is_same_site(source.record, site.record, distance_m):
                     yield True, distance_m, site
 
     def _attach(self, source: SourceRecord, site: Site) -> None:

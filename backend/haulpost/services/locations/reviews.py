@@ -16,9 +16,12 @@ from haulpost.services import points, reports
 from haulpost.services.accounts import lock_account
 from haulpost.services.locations import get_location
 from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
-from haulpost.services.visibility import build_visibility_condition, bundle_driver_columns
+from haulpost.services.visibility import (
+    VIEWER_ID,
+    build_visibility_condition,
+    bundle_driver_columns,
+)
 
-VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 REVIEWS = (
     select(*Review.__table__.c, bundle_driver_columns("author"))
     .join_from(Review, User, User.id == Review.user_id)

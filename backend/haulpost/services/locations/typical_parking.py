@@ -14,7 +14,7 @@ from haulpost.utils.clock import get_current_time
 
 HISTORY = timedelta(days=90)
 MIN_REPORT_COUNT = 12
-# An hour is judged by its own reports and by those of the hour before and after.
+# An hour is estimated from its own reports and from those of the hour before and after.
 MIN_REPORT_COUNT_PER_HOUR = 3
 LEVELS = list(ParkingLevel)
 
@@ -39,7 +39,7 @@ class ParkingHistory:
     counts: list[int] = field(default_factory=lambda: [0] * 24)
     level_sums: list[int] = field(default_factory=lambda: [0] * 24)
 
-    def judge_hour(self, hour: int) -> TypicalParkingHour | None:
+    def estimate_hour(self, hour: int) -> TypicalParkingHour | None:
         """None when the reports are too few."""
         hours = [(hour + offset) % 24 for offset in (-1, 0, 1)]
         count = sum(self.counts[index] for index in hours)
@@ -67,5 +67,5 @@ def load_histories(location_ids: Sequence[uuid.UUID]) -> dict[uuid.UUID, Parking
 
 def get_typical_parking(location_id: uuid.UUID) -> TypicalParking | None:
     history = load_histories([location_id])[location_id]
-    hours = [history.judge_hour(hour) for hour in range(24)]
+    hours = [history.estimate_hour(hour) for hour in range(24)]
     return TypicalParking(report_count=sum(history.counts), hours=hours) if any(hours) else None

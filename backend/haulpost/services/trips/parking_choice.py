@@ -38,7 +38,7 @@ class ParkingChooser:
         self, location: CorridorLocation, elapsed_min: int
     ) -> ParkingLevel | None:
         local_time = self._get_time(elapsed_min).astimezone(ZoneInfo(location.time_zone))
-        hour = self._histories[location.id].judge_hour(local_time.hour)
+        hour = self._histories[location.id].estimate_hour(local_time.hour)
         return hour.level if hour else None
 
     def _compute_score(self, site: Site[CorridorLocation], elapsed_min: int) -> int:
