@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 
+import { useIdempotentPost } from "./idempotentPost";
 import { invalidateKeys } from "./mutations";
 import { keepOffline } from "./offlineCopies";
 import { usePagedQuery } from "./paging";
@@ -85,14 +84,8 @@ export const useOpenConversationMutation = () => {
 	);
 };
 
-export const useCreateGroupMutation = () => {
-	const [idempotencyKey] = useState(randomUUID);
-	return useConversationMutation((group) =>
-		httpClient.post("/conversations", group, {
-			headers: { "Idempotency-Key": idempotencyKey },
-		}),
-	);
-};
+export const useCreateGroupMutation = () =>
+	useConversationMutation(useIdempotentPost("/conversations"));
 
 /** Its variable holds `name` or `isMuted`. */
 export const useUpdateConversationMutation = (conversationId) =>

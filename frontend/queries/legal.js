@@ -1,10 +1,7 @@
-import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
-
+import { useIdempotentPost } from "./idempotentPost";
 import { useInvalidatingMutation } from "./mutations";
 import { usePagedQuery } from "./paging";
 import { queryKeys } from "./queryKeys";
-import { httpClient } from "../services/httpClient";
 import { roundPosition } from "../utils/positions";
 
 const DELIVERY_POLL_INTERVAL_MS = 3_000;
@@ -27,16 +24,5 @@ export const useLegalRequestsQuery = () =>
 		refetchInterval: (query) => hasQueuedRequest(query) && DELIVERY_POLL_INTERVAL_MS,
 	});
 
-/** The same request keeps its key, so another attempt after a lost response sends one email. */
-export const useSendLegalRequestMutation = () => {
-	const keysByBody = useRef({});
-	return useInvalidatingMutation(
-		(request) => {
-			const key = (keysByBody.current[JSON.stringify(request)] ??= randomUUID());
-			return httpClient.post("/legal-requests", request, {
-				headers: { "Idempotency-Key": key },
-			});
-		},
-		[queryKeys.legal.all],
-	);
-};
+export const useSendLegalRequestMutation = () =>
+	useInvalidatingMutation(useIdempotentPost("/legal-requests"), [queryKeys.legal.all]);

@@ -1,8 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { format } from "date-fns";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 
+import { useIdempotentPost } from "./idempotentPost";
 import { invalidateKeys } from "./mutations";
 import { keepOffline } from "./offlineCopies";
 import { usePagedQuery } from "./paging";
@@ -56,7 +55,7 @@ const useMeetupMutation = (mutationFn) => {
 
 /** Updates the meetup with `meetupId`, or creates one. Its variable is the form's values. */
 export const useSaveMeetupMutation = (meetupId) => {
-	const [idempotencyKey] = useState(randomUUID);
+	const createMeetup = useIdempotentPost("/meetups");
 	return useMeetupMutation(async ({ title, place, startsAt, invitees }) => {
 		const venueTime = await getVenueTimeOptions(place, startsAt).queryFn();
 		const body = {
@@ -68,11 +67,7 @@ export const useSaveMeetupMutation = (meetupId) => {
 			startsAt: venueTime.startsAt,
 			inviteeIds: invitees.map(({ id }) => id),
 		};
-		return meetupId
-			? httpClient.put(`/meetups/${meetupId}`, body)
-			: httpClient.post("/meetups", body, {
-					headers: { "Idempotency-Key": idempotencyKey },
-				});
+		return meetupId ? httpClient.put(`/meetups/${meetupId}`, body) : createMeetup(body);
 	});
 };
 

@@ -88,7 +88,7 @@ export const useDeletePostMutation = () => {
 };
 
 /** Whether the driver's own new post belongs at the top of the list with `filters`. */
-export const matchesFilters = (post, { topic, q, authorId }) =>
+const matchesFilters = (post, { topic, q, authorId }) =>
 	!q && (!topic || topic === post.topic) && (!authorId || authorId === post.author.id);
 
 /** Keeps only the first page, since the driver is taken to the top of the feed. */

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useIdempotentPost } from "./idempotentPost";
 import { useInvalidatingMutation } from "./mutations";
 import { keepOffline } from "./offlineCopies";
 import { queryKeys } from "./queryKeys";
@@ -17,14 +18,14 @@ export const useTrucksQuery = () =>
 	});
 
 /** Updates the truck with `id`, or creates one. The first truck completes onboarding. */
-export const useSaveTruckMutation = () =>
-	useInvalidatingMutation(
+export const useSaveTruckMutation = () => {
+	const createTruck = useIdempotentPost("/truck-profiles");
+	return useInvalidatingMutation(
 		({ id, ...truck }) =>
-			id
-				? httpClient.put(`/truck-profiles/${id}`, truck)
-				: httpClient.post("/truck-profiles", truck),
+			id ? httpClient.put(`/truck-profiles/${id}`, truck) : createTruck(truck),
 		[queryKeys.trucks.all, queryKeys.account.all],
 	);
+};
 
 export const useSetDefaultTruckMutation = () =>
 	useInvalidatingMutation(

@@ -55,7 +55,7 @@ export const openSocket = ({ token, onRefused }) => {
 	};
 };
 
-export const isSocketConnected = () => Boolean(socket?.connected);
+const isSocketConnected = () => Boolean(socket?.connected);
 
 /** Resolves to the acknowledgement's data, and rejects with ApiError like an HTTP request. */
 export const requestOverSocket = async (name, payload) => {

@@ -60,7 +60,7 @@ export const createNumberRules = (schemaName, fieldName, unit) => {
 };
 
 /** Shows a failed request beside the field that it names, or else as the form's own error. */
-export const showRequestError = (form, error) => {
+const showRequestError = (form, error) => {
 	const field = error.fieldErrors?.find((item) => item.field in form.getValues())?.field;
 	const message =
 		field && error.code === "invalid_input" ? "Check this entry." : describeError(error);

@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from haulpost.middleware.authentication import authenticate_request
+from haulpost.middleware.cache_control import forbid_caching_by_default
 from haulpost.middleware.error_handling import register_error_handlers
 from haulpost.middleware.photo_transfer import raise_limit_for_uploads
 from haulpost.middleware.rate_limits import register_rate_limits
@@ -18,6 +19,7 @@ def register_middleware(app: APIFlask, settings: Settings) -> None:
     app.before_request(authenticate_request)
     register_rate_limits(app, settings)
     app.before_request(raise_limit_for_uploads)
+    app.after_request(forbid_caching_by_default)
     app.after_request(finish_transaction)
     register_error_handlers(app)
     proxy_count = settings.trusted_proxy_count

@@ -3,6 +3,7 @@ import uuid
 from apiflask import APIBlueprint, EmptySchema
 
 from haulpost.middleware.authentication import get_current_user
+from haulpost.middleware.idempotency import accept_idempotency_key
 from haulpost.models.trucks import TruckProfile
 from haulpost.schemas.trucks import TruckProfilePage, TruckProfileRequest, TruckProfileResponse
 from haulpost.services import trucks
@@ -17,6 +18,7 @@ def list_truck_profiles() -> TruckProfilePage:
 
 
 @blueprint.post("")
+@accept_idempotency_key
 @blueprint.input(TruckProfileRequest)
 @blueprint.output(TruckProfileResponse, status_code=201)
 def create_truck_profile(json_data: TruckProfileRequest) -> TruckProfile:

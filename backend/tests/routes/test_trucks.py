@@ -98,3 +98,11 @@ def test_value_out_of_range_names_the_field_and_value(client, field, value):
 
     assert (response.status_code, list_error_fields(response)) == (422, [field])
     assert response.json["message"].endswith(f"got {value}")
+
+
+def test_repeated_idempotency_key_creates_one_profile(client):
+    headers = {"Idempotency-Key": "truck-1"}
+
+    first, second = (client.post("/truck-profiles", json=TRUCK, headers=headers) for _ in range(2))
+
+    assert second.json["id"] == first.json["id"]

@@ -9,6 +9,7 @@ export const COMMON_MESSAGES = {
 	internal_error: "Something went wrong on our end. Try again in a moment.",
 	database_unavailable: "Haulpost is down for a moment. Try again shortly.",
 	invalid_input: "Something in there doesn’t look right. Check it and try again.",
+	idempotency_key_reused: "Your earlier try was saved after all. Go back to see it.",
 	not_found: "This is no longer available.",
 	request_too_large: "That’s too large to send.",
 	rate_limited: (details) => `Too many tries. Try again in ${formatRetryDelay(details)}.`,
