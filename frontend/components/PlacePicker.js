@@ -61,7 +61,11 @@ const CurrentPositionOption = ({ onSelect }) => {
 	);
 };
 
-const PlaceSearch = ({
+/**
+ * The content of a PlacePicker.
+ * `renderMoreOptions({ searchText, hasNoPlaces, onSelect })` adds choices, and the empty state.
+ */
+export const PlaceSearch = ({
 	title,
 	placeholder = "City or ZIP code",
 	renderMoreOptions,
@@ -122,10 +126,7 @@ const PlaceSearch = ({
 	);
 };
 
-/**
- * Lets the driver search for a place. `onSelect` receives { kind, label, lat, lng }.
- * `renderMoreOptions({ searchText, hasNoPlaces, onSelect })` adds choices, and the empty state.
- */
+/** Lets the driver search for a place. `onSelect` receives { kind, label, lat, lng }. */
 export const PlacePicker = ({ isOpen, onClose, onSelect, ...props }) => (
 	<FullScreenModal isOpen={isOpen} onClose={onClose}>
 		<PlaceSearch

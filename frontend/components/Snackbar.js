@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
@@ -18,6 +19,10 @@ const SnackbarContext = createContext(null);
 export const SnackbarProvider = ({ children }) => {
 	const palette = usePalette();
 	const insets = useSafeAreaInsets();
+	const keyboardHeight = useKeyboardState((state) =>
+		state.isVisible ? state.height : 0,
+	);
+	const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
 	const [snackbar, setSnackbar] = useState(null);
 
 	useEffect(() => {
@@ -45,7 +50,7 @@ export const SnackbarProvider = ({ children }) => {
 		<SnackbarContext.Provider value={actions}>
 			{children}
 			{snackbar && (
-				<View style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+				<View style={[styles.container, { bottom }]}>
 					<Row role="status" gap={8} style={[styles.snackbar, surface]}>
 						<Icon name={snackbar.icon} size={20} color={palette.screenBackground} />
 						<AppText variant="control" color={palette.screenBackground}>

@@ -23,7 +23,8 @@ const describePin = async ({ lat, lng }) => {
 	return { kind: "pin", label: city ? `Pin near ${city.label}` : "Map pin", lat, lng };
 };
 
-const PinMap = ({ title, initialPosition, onSelect, onClose }) => {
+/** The content of a PinPicker. */
+export const PinMap = ({ title = "Drop a pin", initialPosition, onSelect, onClose }) => {
 	const { place } = useDriverPlace();
 	const [pin, setPin] = useState(initialPosition);
 	const [searchedPlace, setSearchedPlace] = useState(null);
@@ -92,13 +93,7 @@ const PinMap = ({ title, initialPosition, onSelect, onClose }) => {
 };
 
 /** Lets the driver tap a spot on the map. `onSelect` receives { kind: "pin", label, lat, lng }. */
-export const PinPicker = ({
-	isOpen,
-	onClose,
-	onSelect,
-	title = "Drop a pin",
-	initialPosition,
-}) => (
+export const PinPicker = ({ isOpen, onClose, onSelect, title, initialPosition }) => (
 	<FullScreenModal isOpen={isOpen} onClose={onClose}>
 		<PinMap
 			title={title}

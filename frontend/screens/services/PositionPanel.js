@@ -13,7 +13,7 @@ import { spellOutPosition } from "../../utils/positions";
 export const PositionPanel = () => {
 	const { systemSettings } = useAdapters();
 	const shareText = useShareText();
-	const { position, place, status, requestPosition } = useDriverPlace();
+	const { position, isApproximate, place, status, requestPosition } = useDriverPlace();
 	const town = usePlaceLabel(place);
 
 	if (!position) {
@@ -26,6 +26,17 @@ export const PositionPanel = () => {
 					label: "Use my exact position",
 					onPress: status === "denied" ? systemSettings.open : requestPosition,
 				}}
+			/>
+		);
+	}
+
+	if (isApproximate) {
+		return (
+			<Notice
+				tone="warning"
+				icon="location"
+				message="Your phone has only a rough position, which can be miles off. Give the dispatcher your highway, direction and mile marker."
+				action={{ label: "Turn on precise location", onPress: systemSettings.open }}
 			/>
 		);
 	}

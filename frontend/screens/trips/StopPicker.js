@@ -1,10 +1,11 @@
 import { useState } from "react";
 
 import { EmptyState } from "../../components/EmptyState";
+import { FullScreenModal } from "../../components/FullScreenModal";
 import { ListRow } from "../../components/ListRow";
-import { PinPicker } from "../../components/map/PinPicker";
+import { PinMap } from "../../components/map/PinPicker";
 import { PanelList } from "../../components/Panel";
-import { NO_PLACE_FOUND, PlacePicker } from "../../components/PlacePicker";
+import { NO_PLACE_FOUND, PlaceSearch } from "../../components/PlacePicker";
 import { SectionLabel } from "../../components/SectionLabel";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
 import { useLocationsQuery } from "../../queries/locations";
@@ -13,22 +14,16 @@ import { LOCATION_TYPES, convertToStop } from "../../utils/locations";
 
 const DIRECTORY_RESULT_COUNT = 6;
 
-const PinOption = ({ onSelect }) => {
-	const [isOpen, setIsOpen] = useState(false);
-	return (
-		<>
-			<PanelList>
-				<ListRow
-					icon="pin"
-					title="Drop a pin on the map"
-					subtitle="Or paste coordinates into the search"
-					onPress={() => setIsOpen(true)}
-				/>
-			</PanelList>
-			<PinPicker isOpen={isOpen} onClose={() => setIsOpen(false)} onSelect={onSelect} />
-		</>
-	);
-};
+const PinOption = ({ onPress }) => (
+	<PanelList>
+		<ListRow
+			icon="pin"
+			title="Drop a pin on the map"
+			subtitle="Or paste coordinates into the search"
+			onPress={onPress}
+		/>
+	</PanelList>
+);
 
 const DirectoryOptions = ({ searchText, hasNoPlaces, onSelect }) => {
 	const { place } = useDriverPlace();
@@ -64,17 +59,43 @@ const DirectoryOptions = ({ searchText, hasNoPlaces, onSelect }) => {
 	);
 };
 
-/** A PlacePicker that also offers directory locations and a map pin. */
-export const StopPicker = (props) => (
-	<PlacePicker
-		placeholder="City, address or truck stop"
-		renderMoreOptions={(options) =>
-			options.searchText === "" ? (
-				<PinOption {...options} />
+/**
+ * A PlacePicker that also offers directory locations and a map pin. The map shares the modal,
+ * because iOS leaves the outer of two nested modals on screen when both close at once.
+ */
+export const StopPicker = ({ isOpen, onClose, onSelect, ...props }) => {
+	const [isMapOpen, setIsMapOpen] = useState(false);
+	const [wasOpen, setWasOpen] = useState(isOpen);
+	// The map stays while the modal fades out, and each opening starts with the search.
+	if (isOpen !== wasOpen) {
+		setWasOpen(isOpen);
+		setIsMapOpen(isMapOpen && !isOpen);
+	}
+	const closeMap = () => setIsMapOpen(false);
+	const selectStop = (stop) => {
+		onSelect(stop);
+		onClose();
+	};
+	const renderMoreOptions = (options) =>
+		options.searchText === "" ? (
+			<PinOption onPress={() => setIsMapOpen(true)} />
+		) : (
+			<DirectoryOptions {...options} />
+		);
+
+	return (
+		<FullScreenModal isOpen={isOpen} onClose={isMapOpen ? closeMap : onClose}>
+			{isMapOpen ? (
+				<PinMap onClose={closeMap} onSelect={selectStop} />
 			) : (
-				<DirectoryOptions {...options} />
-			)
-		}
-		{...props}
-	/>
-);
+				<PlaceSearch
+					placeholder="City, address or truck stop"
+					renderMoreOptions={renderMoreOptions}
+					onClose={onClose}
+					onSelect={selectStop}
+					{...props}
+				/>
+			)}
+		</FullScreenModal>
+	);
+};
