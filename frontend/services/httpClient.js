@@ -21,7 +21,7 @@ export const httpClient = create({ timeout: TIMEOUT_MS });
 let credentials = { token: null, onRejected: null };
 
 export const setApiUrl = (apiUrl) => {
-	httpClient.defaults.baseURL = apiUrl;
+	httpClient.defaults.baseURL = apiUrl.replace(/\/$/, "");
 };
 
 /** `onRejected` is called when the API answers 401 to this token. */

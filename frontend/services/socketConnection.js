@@ -27,7 +27,10 @@ export const subscribeToEvent = (name, listener) => {
 
 /** Connects, and reconnects with backoff, until the returned function is called. */
 export const openSocket = ({ token, onRefused }) => {
-	const connection = io(httpClient.defaults.baseURL, {
+	// The library would read a path in the API's address as a namespace.
+	const { origin, pathname } = new URL(`${httpClient.defaults.baseURL}/socket.io`);
+	const connection = io(origin, {
+		path: pathname,
 		auth: { token },
 		transports: ["websocket"],
 		forceNew: true,

@@ -13,7 +13,7 @@ export const serverSocket = {
 	emit: (name, payload) => latestSocket.events.emit("any", name, payload),
 };
 
-export const io = () => {
+export const io = jest.fn(() => {
 	const events = new EventEmitter();
 	const socket = {
 		events,
@@ -28,4 +28,4 @@ export const io = () => {
 	};
 	latestSocket = socket;
 	return socket;
-};
+});
