@@ -6,6 +6,7 @@ from apiflask import APIFlask
 
 from haulpost.cli import register_commands
 from haulpost.extensions import db, migrate
+from haulpost.logs import configure_logging
 from haulpost.middleware import register_middleware
 from haulpost.openapi import configure_openapi
 from haulpost.providers import Providers
@@ -16,10 +17,10 @@ from haulpost.utils.json import OrjsonProvider
 from haulpost.utils.modules import import_submodules
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-MAX_JSON_BODY_BYTES = 256 * 1024
 
 
 def create_app(settings: Settings, providers: Providers) -> APIFlask:
+    configure_logging()
     app = APIFlask(
         __name__,
         title="Haulpost API",
@@ -30,10 +31,11 @@ def create_app(settings: Settings, providers: Providers) -> APIFlask:
     )
     app.json = OrjsonProvider(app)
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": settings.database_pool_size,
+            # Below the 15 seconds that the app waits, so that it receives the 503.
+            "pool_timeout": 5,
             "pool_pre_ping": True,
             "hide_parameters": True,
             # JIT compilation costs more than any request's query saves by it.

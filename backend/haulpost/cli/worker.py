@@ -1,7 +1,9 @@
+import asyncio
+
 import click
 from flask.cli import with_appcontext
 
-from haulpost.tasks import run_worker
+from haulpost.tasks.worker import run_worker_until_signal
 
 
 @click.command("worker")
@@ -9,4 +11,4 @@ from haulpost.tasks import run_worker
 @with_appcontext
 def command(concurrency: int) -> None:
     """Run background tasks until interrupted."""
-    run_worker(concurrency=concurrency)
+    asyncio.run(run_worker_until_signal(concurrency))

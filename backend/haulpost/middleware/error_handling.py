@@ -9,12 +9,14 @@ import pydantic
 import sqlalchemy.exc
 import structlog
 from apiflask import APIFlask, HTTPError
-from flask import Response, jsonify, request
+from flask import Response, current_app, jsonify, request
 from flask_limiter import RateLimitExceeded
+from procrastinate.exceptions import ConnectorException
 from pydantic_core import ErrorDetails
 from werkzeug.exceptions import BadRequest, HTTPException, RequestEntityTooLarge
 
 from haulpost import errors
+from haulpost.logs import summarize_error
 from haulpost.middleware.rate_limits import limiter
 from haulpost.schemas.common import ErrorResponse, FieldError
 
@@ -42,7 +44,13 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(sqlalchemy.exc.OperationalError, _handle_database_outage)
     app.register_error_handler(sqlalchemy.exc.TimeoutError, _handle_database_outage)
+    app.register_error_handler(ConnectorException, _handle_database_outage)
     app.register_error_handler(Exception, _handle_unexpected_error)
+
+
+def build_error_response(error: Exception) -> Response:
+    """For an exception that is caught outside a view."""
+    return current_app.make_response(current_app.handle_user_exception(error))
 
 
 def describe_validation_error(error: pydantic.ValidationError) -> list[FieldError]:
@@ -122,7 +130,7 @@ def _handle_http_exception(error: HTTPException) -> Response:
 
 
 def _handle_database_outage(error: Exception) -> Response:
-    logger.error("database_unavailable", exc_info=error)
+    logger.error("database_unavailable", error=summarize_error(error))
     return _build_response(503, "database_unavailable", "the database did not answer")
 
 

@@ -15,7 +15,7 @@ KEY_PATTERN = r"^[!-~]{1,200}$"
 
 
 def accept_idempotency_key(view: Callable[..., Any]) -> Callable[..., Response]:
-    """Answer a repeated key with the first response. Apply it directly under the route decorator.
+    """Answer a repeated key with the first response. Apply it above the input and output schemas.
 
     A failed request is rolled back together with its key, so it can be sent again.
     """

@@ -7,6 +7,9 @@ from flask_limiter.util import get_remote_address
 
 from haulpost.settings import Settings
 
+# After it, each worker counts in its own memory until Redis answers again.
+REDIS_TIMEOUT_SECONDS = 1
+
 
 def get_client_key() -> str:
     """The account when the request is authenticated, otherwise the remote address."""
@@ -28,6 +31,12 @@ def register_rate_limits(app: APIFlask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_ENABLED=settings.rate_limits_enabled,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        # Of the requests that are waiting when Redis fails, only the first uses the fallback.
+        RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)

@@ -11,20 +11,12 @@ logger = structlog.get_logger()
 
 
 def register_request_logging(app: APIFlask) -> None:
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            structlog.processors.JSONRenderer(),
-        ]
-    )
-    app.before_request(_start_request)
+    app.before_request(assign_request_id)
     app.after_request(_log_response)
 
 
-def _start_request() -> None:
+def assign_request_id() -> None:
+    """Every later log line of this request or socket event carries the id."""
     g.request_id = uuid.uuid4().hex
     g.start_time = time.perf_counter()
     structlog.contextvars.bind_contextvars(request_id=g.request_id)

@@ -7,6 +7,7 @@ from haulpost.middleware.authentication import get_current_user
 from haulpost.middleware.idempotency import accept_idempotency_key
 from haulpost.middleware.photo_transfer import JPEG_OUTPUT, send_photo
 from haulpost.middleware.rate_limits import limiter
+from haulpost.middleware.request_bodies import accept_upload
 from haulpost.models.photos import Photo, PhotoPurpose
 from haulpost.schemas.photos import PhotoResponse, PhotoUploadRequest
 from haulpost.services import photos
@@ -15,8 +16,9 @@ blueprint = APIBlueprint("photos", __name__, url_prefix="/photos")
 
 
 @blueprint.post("")
-@accept_idempotency_key
 @limiter.limit("200 per hour")
+@accept_upload
+@accept_idempotency_key
 @blueprint.input(PhotoUploadRequest, location="files", arg_name="upload")
 @blueprint.output(PhotoResponse, status_code=201)
 def upload_photo(upload: PhotoUploadRequest) -> Photo:

@@ -7,6 +7,7 @@ from haulpost.middleware.authentication import get_current_user
 from haulpost.middleware.idempotency import accept_idempotency_key
 from haulpost.middleware.photo_transfer import JPEG_OUTPUT, send_photo
 from haulpost.middleware.rate_limits import limiter
+from haulpost.middleware.request_bodies import accept_upload
 from haulpost.models.verifications import Verification
 from haulpost.schemas.common import PageQuery
 from haulpost.schemas.photos import FileUploadRequest
@@ -22,8 +23,9 @@ blueprint = APIBlueprint("verifications", __name__)
 
 
 @blueprint.post("/verifications")
-@accept_idempotency_key
 @limiter.limit("20 per hour")
+@accept_upload
+@accept_idempotency_key
 @blueprint.input(FileUploadRequest, location="files", arg_name="upload")
 @blueprint.output(VerificationResponse, status_code=201)
 def submit_verification(upload: FileUploadRequest) -> Verification:

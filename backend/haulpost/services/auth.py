@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from haulpost.errors import AuthenticationError, ConflictError, ForbiddenError
-from haulpost.extensions import db
+from haulpost.extensions import db, release_connection
 from haulpost.models.accounts import AccountStatus, User
 from haulpost.models.auth import AuthToken, SocketConnection
 from haulpost.schemas.accounts import AccountResponse
@@ -37,8 +37,9 @@ def register_account(email: str, password: str) -> SessionResponse:
 
 def sign_in(email: str, password: str) -> SessionResponse:
     user = find_user_by_email(email)
+    release_connection()
     is_match = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_match:
+    if user is None or not is_match or not _lock_credentials(user):
         raise AuthenticationError("invalid_credentials", "email and password match no account")
     return start_session(user)
 
@@ -93,6 +94,17 @@ def register_push_token(token: str, request: PushTokenRequest) -> None:
 
 def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
+
+
+def _lock_credentials(user: User) -> bool:
+    """False when the password or status has changed since `user` was read.
+
+    A later change waits for this transaction, and then revokes its token too.
+    """
+    statement = select(User.id).filter_by(
+        id=user.id, password_hash=user.password_hash, status=user.status
+    )
+    return db.session.scalar(statement.with_for_update(read=True)) is not None
 
 
 def _delete_tokens(condition: ColumnElement[bool]) -> None:

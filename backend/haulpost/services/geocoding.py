@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, Select, func, literal_column, select
 
 from haulpost.errors import UnavailableError
-from haulpost.extensions import db
+from haulpost.extensions import db, release_connection
 from haulpost.models.geocoding import Locality
 from haulpost.providers import get_providers
 from haulpost.schemas.geocoding import PlacePage, PlaceResponse
@@ -42,6 +42,7 @@ def search_places(query: str) -> PlacePage:
     is_address = HOUSE_NUMBER.match(query) or len(query.split()) > MAX_CITY_WORD_COUNT
     if provider is None or (localities and not is_address):
         return PlacePage(items=localities)
+    release_connection()
     try:
         return PlacePage(items=[*provider.search_addresses(query), *localities][:RESULT_COUNT])
     except UnavailableError:

@@ -5,7 +5,7 @@ from itertools import dropwhile, islice, takewhile
 from zoneinfo import ZoneInfo
 
 from haulpost.errors import UnavailableError
-from haulpost.extensions import db
+from haulpost.extensions import release_connection
 from haulpost.providers import get_providers
 from haulpost.providers.weather import Forecast, HourlyForecast
 from haulpost.schemas.weather import WeatherHazard, WeatherResponse, WeatherWarningResponse
@@ -18,14 +18,11 @@ DAY_COUNT = 7
 
 
 def get_forecasts(positions: Sequence[Position]) -> list[Forecast]:
-    """One forecast per position, from one call of the provider. For read-only requests.
-
-    Ends the transaction first, so that a slow provider holds no database connection.
-    """
+    """One forecast per position, from one call of the provider. For read-only requests."""
     provider = get_providers().weather
     if provider is None:
         raise UnavailableError("weather_unavailable", "WEATHER_URL is not set")
-    db.session.commit()
+    release_connection()
     return provider.fetch_forecasts(positions) if positions else []
 
 

@@ -1,5 +1,7 @@
 """The Socket.IO endpoint. docs/chat.md lists its events."""
 
+import logging
+
 from apiflask import APIFlask
 
 from haulpost.services.realtime import socket_server
@@ -23,5 +25,8 @@ def register_sockets(app: APIFlask, settings: Settings) -> None:
         # The token travels in the handshake and never in a cookie, so no origin gains by it.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_FRAME_BYTES,
+        # Without loggers, these libraries write plain text to standard error.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         client_manager=ResyncingRedisManager(settings.redis_url) if settings.redis_url else None,
     )

@@ -6,7 +6,6 @@ The acknowledgement is {"data": ...}, or {"error": ...} with the API's error bod
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import current_app
 from limits import parse
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
@@ -14,7 +13,9 @@ from pydantic import BaseModel, ValidationError
 
 from haulpost.errors import InvalidInputError, NotFoundError, RateLimitError
 from haulpost.extensions import db
-from haulpost.middleware.error_handling import describe_validation_error
+from haulpost.middleware.error_handling import build_error_response, describe_validation_error
+from haulpost.middleware.request_logging import assign_request_id
+from haulpost.middleware.transactions import roll_back_transaction
 from haulpost.models.accounts import User
 from haulpost.services.connections import authenticate_socket
 from haulpost.services.realtime import socket_server
@@ -36,13 +37,14 @@ def define_event(
     def register_handler(handler: Callable[[User, Payload], BaseModel | None]) -> None:
         @socket_server.on(name)
         def handle_event(payload: Any = None, *extra_arguments: Any) -> Acknowledgement:
+            assign_request_id()
             try:
                 user = authenticate_socket(get_socket_id())
                 _check_rate_limit(user)
                 result = handler(user, _parse_payload(schema, payload))
                 db.session.commit()
             except Exception as error:
-                db.session.rollback()
+                roll_back_transaction()
                 return _describe_error(error)
             return {"data": result and result.model_dump(mode="json", by_alias=True)}
 
@@ -72,5 +74,5 @@ def _parse_payload(schema: type[Payload], payload: Any) -> Payload:
 
 
 def _describe_error(error: Exception) -> Acknowledgement:
-    response = current_app.make_response(current_app.handle_user_exception(error))
+    response = build_error_response(error)
     return {"error": {**response.get_json(), "status": response.status_code}}

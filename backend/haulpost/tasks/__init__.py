@@ -5,10 +5,9 @@ from collections.abc import Callable
 from typing import Any
 
 from flask import current_app
-from procrastinate import PsycopgConnector, RetryStrategy
+from procrastinate import RetryStrategy
 
 from haulpost.extensions import db, task_queue
-from haulpost.settings import get_settings
 
 TaskFunction = Callable[..., None]
 
@@ -17,7 +16,10 @@ RETRY_STRATEGY = RetryStrategy(max_attempts=6, exponential_wait=3)
 
 
 def define_task(function: TaskFunction) -> TaskFunction:
-    """Register `function` under its own name. Each run is one transaction."""
+    """Register `function` under its own name. Each run is one transaction.
+
+    A worker that dies after the commit leaves the task queued, so a second run must be harmless.
+    """
     task_queue.task(name=function.__name__, retry=RETRY_STRATEGY)(_wrap_in_transaction(function))
     return function
 
@@ -34,13 +36,6 @@ def define_periodic_task(cron: str) -> Callable[[Callable[[], None]], Callable[[
         return function
 
     return register_function
-
-
-def run_worker(**options: Any) -> None:
-    """Run Procrastinate's worker with `options`. Requires an application context."""
-    connector = PsycopgConnector(conninfo=get_settings().database_url, min_size=1)
-    with task_queue.replace_connector(connector):
-        task_queue.run_worker(delete_jobs="successful", **options)
 
 
 def _wrap_in_transaction(function: TaskFunction) -> TaskFunction:

@@ -2,6 +2,7 @@ import httpx
 import pytest
 
 from haulpost.errors import UnavailableError
+from haulpost.extensions import db
 from haulpost.providers.geocoding import PhotonGeocodingProvider
 from haulpost.utils.coordinates import parse_coordinates
 from tests.support.real_data import REAL_DATA_DIRECTORY, requires_real_data
@@ -70,3 +71,18 @@ def test_pasted_coordinates_are_read(text):
 @pytest.mark.parametrize("text", ["60601", "12 34", "100 N 2nd St", "95.1, -87.6"])
 def test_other_text_is_not_coordinates(text):
     assert parse_coordinates(text) is None
+
+
+def test_address_search_holds_no_database_connection(client, providers):
+    connection_counts = []
+
+    class ObservingGeocodingProvider:
+        def search_addresses(self, query):
+            connection_counts.append(db.engine.pool.checkedout())
+            return []
+
+    providers.geocoding = ObservingGeocodingProvider()
+
+    client.get("/geocoding/search?q=12 dock road joliet")
+
+    assert connection_counts == [0]

@@ -1,8 +1,8 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from haulpost.extensions import db
-from haulpost.models.accounts import AccountStatus
+from haulpost.models.accounts import AccountStatus, User
 from haulpost.models.auth import AuthToken
 from tests.factories.accounts import PASSWORD, UserFactory
 from tests.support.clients import create_client, create_client_with_token, list_error_fields
@@ -97,3 +97,20 @@ def test_sign_out_keeps_other_devices_signed_in(client, driver):
     client.post("/auth/logout")
 
     assert other_device.get("/me").status_code == 200
+
+
+def test_password_that_changes_during_its_check_does_not_sign_in(
+    anonymous_client, driver, monkeypatch
+):
+    def verify_during_reset(password, password_hash):
+        with db.engine.begin() as connection:
+            connection.execute(update(User).values(password_hash="changed"))
+        return True
+
+    monkeypatch.setattr("haulpost.services.auth.verify_password", verify_during_reset)
+
+    response = anonymous_client.post(
+        "/auth/login", json={"email": driver.email, "password": PASSWORD}
+    )
+
+    assert response.json["code"] == "invalid_credentials"

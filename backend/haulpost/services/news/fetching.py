@@ -3,7 +3,7 @@ import uuid
 import structlog
 from sqlalchemy import select
 
-from haulpost.extensions import db
+from haulpost.extensions import db, release_connection
 from haulpost.models.news import FetchResult, NewsSource
 from haulpost.providers import get_providers
 from haulpost.providers.feeds import FeedDownload, FeedRequest
@@ -26,6 +26,7 @@ def fetch_sources(source_id: uuid.UUID | None = None) -> None:
         source.id: FeedRequest(source.feed_url, source.etag, source.last_modified)
         for source in db.session.scalars(statement)
     }
+    release_connection()
     downloads = client.download_feeds(list(requests.values()))
     for (requested_id, request), download in zip(requests.items(), downloads, strict=True):
         # A moderator may have changed or deleted the source during the download.
