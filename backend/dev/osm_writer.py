@@ -16,12 +16,23 @@ class OsmBuilder:
         self._node_ids: dict[Position, int] = {}
         self._node_tags: dict[Position, Mapping[str, str]] = {}
         self._ways: list[mutable.Way] = []
+        self._relations: list[mutable.Relation] = []
 
-    def add_way(self, positions: Sequence[Position], tags: Mapping[str, str]) -> None:
+    def add_way(self, positions: Sequence[Position], tags: Mapping[str, str]) -> int:
+        """Return the way's id."""
         node_ids = [
             self._node_ids.setdefault(position, len(self._node_ids) + 1) for position in positions
         ]
         self._ways.append(mutable.Way(id=len(self._ways) + 1, nodes=node_ids, tags=tags))
+        return len(self._ways)
+
+    def add_multipolygon(self, roles_by_way_id: Mapping[int, str], tags: Mapping[str, str]) -> None:
+        members = [("w", way_id, role) for way_id, role in roles_by_way_id.items()]
+        self._relations.append(
+            mutable.Relation(
+                id=len(self._relations) + 1, members=members, tags={"type": "multipolygon", **tags}
+            )
+        )
 
     def tag_node(self, position: Position, tags: Mapping[str, str]) -> None:
         self._node_tags[position] = tags
@@ -34,3 +45,5 @@ class OsmBuilder:
                 writer.add_node(mutable.Node(id=node_id, location=location, tags=tags))
             for way in self._ways:
                 writer.add_way(way)
+            for relation in self._relations:
+                writer.add_relation(relation)
