@@ -29,10 +29,10 @@ def upload_photo(upload: PhotoUploadRequest) -> Photo:
 @blueprint.get("/<uuid:photo_id>")
 @blueprint.output(**JPEG_OUTPUT)
 def get_photo(photo_id: uuid.UUID) -> Response:
-    return send_photo(photos.get_public_photo(photo_id))
+    return send_photo(photos.get_public_photo(get_current_user(), photo_id))
 
 
 @blueprint.get("/<uuid:photo_id>/thumbnail")
 @blueprint.output(**JPEG_OUTPUT)
 def get_photo_thumbnail(photo_id: uuid.UUID) -> Response:
-    return send_photo(photos.get_public_photo(photo_id), is_thumbnail=True)
+    return send_photo(photos.get_public_photo(get_current_user(), photo_id), is_thumbnail=True)

@@ -23,7 +23,6 @@ from sqlalchemy import (
 
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User
-from haulpost.models.badges import BadgeCounter
 from haulpost.models.conversations import Conversation
 from haulpost.models.idempotency import IdempotencyRecord
 from haulpost.models.locations import Review
@@ -31,10 +30,10 @@ from haulpost.models.meetups import Attendance, Meetup, MeetupParticipant
 from haulpost.models.notifications import NotificationGroup
 from haulpost.models.posts import Comment, Like, Post
 from haulpost.models.reports import ContentReport, ReportStatus
-from haulpost.services import auth, photos
+from haulpost.services import auth, photo_files
 from haulpost.services.account_security import require_password
-from haulpost.services.badges import record_progress
 from haulpost.services.conversations import delete_abandoned_conversations
+from haulpost.services.friends import record_friend_counts
 from haulpost.services.notifications import notify_driver
 from haulpost.services.task_queue import enqueue_task
 from haulpost.services.visibility import select_friend_ids
@@ -74,12 +73,10 @@ def purge_account(user_id: uuid.UUID) -> None:
     _delete_stored_responses_about(user_id)
     db.session.execute(delete(User).where(User.id == user_id))
     _refresh_posts(affected_post_ids)
-    for friend_id in friend_ids:
-        friend_count = len(db.session.scalars(select_friend_ids(friend_id)).all())
-        record_progress(friend_id, BadgeCounter.FRIENDS, friend_count)
+    record_friend_counts(*friend_ids)
     delete_abandoned_conversations()
     # Last and inside the transaction: if storage fails, the account is purged again later.
-    photos.delete_all_photo_files(user_id)
+    photo_files.delete_directory(user_id)
 
 
 def _lock_affected_posts(user_id: uuid.UUID) -> list[uuid.UUID]:

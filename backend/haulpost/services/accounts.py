@@ -38,6 +38,8 @@ def require_verified(user: User) -> None:
 
 
 def _replace_avatar(user: User, photo_id: uuid.UUID | None) -> None:
+    # Without the lock, the loser of two concurrent changes would keep a photo that nothing uses.
+    db.session.refresh(user, ["avatar_photo_id"], with_for_update={"key_share": True})
     if photo_id == user.avatar_photo_id:
         return
     if photo_id:

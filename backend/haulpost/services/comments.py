@@ -66,7 +66,7 @@ def delete_comment(comment: Comment) -> None:
         update(Post).where(Post.id == comment.post_id).values(comment_count=Post.comment_count - 1)
     )
     delete_notifications_about([comment.id])
-    reports.delete_open_reports([comment.id])
+    reports.clear_reports([comment.id])
     points.revoke_points(PointKind.COMMENT, comment.id)
 
 

@@ -6,13 +6,12 @@ from typing import Any
 
 from sqlalchemy import Select, Text, bindparam, func, select, tuple_
 
-from haulpost.errors import InvalidInputError
 from haulpost.extensions import db
 from haulpost.models.accounts import AccountStatus, User
 from haulpost.models.friends import Block, Friendship, FriendshipStatus
 from haulpost.schemas.common import PageQuery
 from haulpost.schemas.friends import DriverPage
-from haulpost.services.pagination import decode_cursor, split_page
+from haulpost.services.pagination import NameCursor, decode_cursor, split_page
 from haulpost.services.visibility import (
     VIEWER_ID,
     build_visibility_condition,
@@ -41,12 +40,8 @@ CONDITIONS_BY_LIST_NAME = {
 def list_drivers(viewer: User, list_name: str, query: PageQuery, search: str = "") -> DriverPage:
     """`list_name` is a key of CONDITIONS_BY_LIST_NAME. `total_count` counts from this page on."""
     last_name, last_id = (
-        decode_cursor(query.cursor, tuple[str, uuid.UUID])
-        if query.cursor
-        else ("", uuid.UUID(int=0))
+        decode_cursor(query.cursor, NameCursor) if query.cursor else ("", uuid.UUID(int=0))
     )
-    if "\x00" in last_name:
-        raise InvalidInputError("invalid_input", "cursor: must not contain NUL", field="cursor")
     parameters = {
         "viewer_id": viewer.id,
         "search": search.strip(),

@@ -104,7 +104,7 @@ def end_friendship(user: User, driver_id: uuid.UUID) -> None:
     if friendship is not None and friendship.status != FriendshipStatus.DECLINED:
         db.session.delete(friendship)
         delete_notifications_about([friendship.id])
-        _record_friend_counts(user.id, driver_id)
+        record_friend_counts(user.id, driver_id)
         _publish_change(user.id, driver_id)
 
 
@@ -122,6 +122,14 @@ def unblock_driver(user: User, driver_id: uuid.UUID) -> None:
     db.session.execute(
         delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == driver_id)
     )
+
+
+def record_friend_counts(*user_ids: uuid.UUID) -> None:
+    """The accounts' locks, taken in id order, make each count include concurrent changes."""
+    accounts = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
+    for user_id in db.session.scalars(accounts.with_for_update(key_share=True)).all():
+        statement = select(func.count()).select_from(select_friend_ids(user_id).subquery())
+        record_progress(user_id, BadgeCounter.FRIENDS, db.session.scalars(statement).one())
 
 
 def _refuse_own_id(user: User, driver_id: uuid.UUID) -> None:
@@ -186,7 +194,7 @@ def _send_request(user: User, driver: User, declined_request: Friendship | None)
 def _accept_request(user: User, friendship: Friendship) -> None:
     friendship.status = FriendshipStatus.ACCEPTED
     delete_notifications_about([friendship.id])
-    _record_friend_counts(user.id, friendship.requester_id)
+    record_friend_counts(user.id, friendship.requester_id)
     _notify_other_driver(user, friendship, "New friend", "accepted your friend request.")
 
 
@@ -202,13 +210,6 @@ def _notify_other_driver(user: User, friendship: Friendship, title: str, action:
         subject_id=friendship.id,
     )
     _publish_change(user.id, other_id)
-
-
-def _record_friend_counts(*user_ids: uuid.UUID) -> None:
-    # In id order, so that two transactions lock the counters in the same order.
-    for user_id in sorted(user_ids):
-        statement = select(func.count()).select_from(select_friend_ids(user_id).subquery())
-        record_progress(user_id, BadgeCounter.FRIENDS, db.session.scalars(statement).one())
 
 
 def _publish_change(*user_ids: uuid.UUID) -> None:

@@ -39,6 +39,8 @@ from haulpost.utils.geography import Position
 from haulpost.utils.time_zones import get_time_zone
 
 REMINDER_LEAD_TIME = timedelta(hours=1)
+# The database's clock releases the reminder's task, and may be ahead of this process's.
+MAX_CLOCK_SKEW = timedelta(minutes=1)
 MAX_LEAD_TIME = timedelta(days=365)
 RESPONSE_PHRASES = {Attendance.GOING: "is going.", Attendance.DECLINED: "can’t make it."}
 
@@ -126,7 +128,7 @@ def send_reminder(meetup_id: uuid.UUID) -> None:
     meetup = db.session.get(Meetup, meetup_id, with_for_update=True)
     if meetup is None or meetup.cancelled or meetup.is_reminder_sent:
         return
-    if timedelta(0) < meetup.starts_at - get_current_time() <= REMINDER_LEAD_TIME:
+    if timedelta(0) < meetup.starts_at - get_current_time() <= REMINDER_LEAD_TIME + MAX_CLOCK_SKEW:
         meetup.is_reminder_sent = True
         participants = list_participants(meetup.host_id, meetup)
         user_ids = [row.driver.id for row in participants if row.response != Attendance.DECLINED]

@@ -5,9 +5,9 @@ import uuid
 from collections.abc import Callable, Sequence
 from datetime import datetime
 from functools import cache
-from typing import Any, TypeVar
+from typing import Annotated, Any, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import StringConstraints, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 
@@ -18,6 +18,8 @@ from haulpost.schemas.common import PageQuery
 RowType = TypeVar("RowType")
 
 TimeCursor = tuple[datetime, uuid.UUID]
+# PostgreSQL cannot compare U+0000.
+NameCursor = tuple[Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")], uuid.UUID]
 
 
 def encode_cursor(*values: Any) -> str:

@@ -1,26 +1,35 @@
-"""Photo records and their files."""
+"""Photo records. photo_files.py has their files."""
 
 import uuid
 from collections.abc import Iterable, Sequence
-from contextlib import suppress
 from datetime import timedelta
-from typing import Any
 
-import fsspec
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, exists, or_, select
 
 from haulpost.errors import InvalidInputError, NotFoundError
 from haulpost.extensions import db
-from haulpost.models.accounts import User
+from haulpost.models.accounts import AccountStatus, Role, User
+from haulpost.models.friends import Block
 from haulpost.models.photos import Photo, PhotoPurpose
 from haulpost.services.images import encode_image
+from haulpost.services.photo_files import write_files
 from haulpost.services.task_queue import enqueue_task
-from haulpost.settings import get_settings
+from haulpost.services.visibility import VIEWER_ID
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.threads import run_cpu_bound
 
-PUBLIC_PURPOSES = (PhotoPurpose.POST, PhotoPurpose.AVATAR)
 UNATTACHED_RETENTION = timedelta(days=14)
+
+PUBLIC_PHOTO = (
+    select(Photo)
+    .join(User)
+    .where(Photo.id == bindparam("photo_id"), User.status != AccountStatus.DELETED)
+    .where(or_(Photo.purpose == PhotoPurpose.POST, Photo.purpose == PhotoPurpose.AVATAR))
+)
+# One direction only, because a driver's list of blocks shows the blocked drivers' avatars.
+UNBLOCKED_PUBLIC_PHOTO = PUBLIC_PHOTO.where(
+    ~exists().where(Block.blocker_id == Photo.owner_id, Block.blocked_id == VIEWER_ID)
+)
 
 
 def store_photo(owner: User, content: bytes, purpose: PhotoPurpose) -> Photo:
@@ -28,10 +37,7 @@ def store_photo(owner: User, content: bytes, purpose: PhotoPurpose) -> Photo:
     photo = Photo(owner_id=owner.id, purpose=purpose, width=image.width, height=image.height)
     db.session.add(photo)
     db.session.flush()
-    filesystem, directory = _get_directory(owner.id)
-    filesystem.makedirs(directory, exist_ok=True)
-    filesystem.pipe_file(_get_file_path(directory, photo.id, False), image.full)
-    filesystem.pipe_file(_get_file_path(directory, photo.id, True), image.thumbnail)
+    write_files(photo, image)
     return photo
 
 
@@ -59,21 +65,16 @@ def attach_photos(
     return photos
 
 
-def get_public_photo(photo_id: uuid.UUID) -> Photo:
+def get_public_photo(viewer: User, photo_id: uuid.UUID) -> Photo:
     """Message and license photos are served by their own domains, which check access."""
-    photo = db.session.get(Photo, photo_id)
-    if photo is None or photo.purpose not in PUBLIC_PURPOSES:
+    is_moderator = viewer.role == Role.MODERATOR
+    statement = PUBLIC_PHOTO if is_moderator else UNBLOCKED_PUBLIC_PHOTO
+    photo: Photo | None = db.session.scalar(
+        statement, {"photo_id": photo_id, "viewer_id": viewer.id}
+    )
+    if photo is None:
         raise NotFoundError("photo", photo_id)
     return photo
-
-
-def read_photo(photo: Photo, is_thumbnail: bool) -> bytes:
-    filesystem, directory = _get_directory(photo.owner_id)
-    try:
-        content: bytes = filesystem.cat_file(_get_file_path(directory, photo.id, is_thumbnail))
-    except FileNotFoundError as error:
-        raise NotFoundError("photo", photo.id) from error
-    return content
 
 
 def delete_photos(photo_ids: Iterable[uuid.UUID | str]) -> None:
@@ -89,25 +90,3 @@ def delete_unattached_photos() -> None:
     delete_photos(
         db.session.scalars(select(Photo.id).where(~Photo.is_attached, Photo.created_at < cutoff))
     )
-
-
-def delete_photo_files(owner_id: uuid.UUID, photo_id: uuid.UUID) -> None:
-    filesystem, directory = _get_directory(owner_id)
-    for is_thumbnail in (False, True):
-        with suppress(FileNotFoundError):
-            filesystem.rm_file(_get_file_path(directory, photo_id, is_thumbnail))
-
-
-def delete_all_photo_files(owner_id: uuid.UUID) -> None:
-    filesystem, directory = _get_directory(owner_id)
-    with suppress(FileNotFoundError):
-        filesystem.rm(directory, recursive=True)
-
-
-def _get_directory(owner_id: uuid.UUID) -> tuple[Any, str]:
-    filesystem, root = fsspec.url_to_fs(get_settings().media_storage_url)
-    return filesystem, f"{root.rstrip('/')}/{owner_id}"
-
-
-def _get_file_path(directory: str, photo_id: uuid.UUID, is_thumbnail: bool) -> str:
-    return f"{directory}/{photo_id}{'-thumbnail' if is_thumbnail else ''}.jpg"

@@ -53,8 +53,8 @@ def delete_post(post: Post) -> None:
     """The author loses the post's points. Drivers who commented keep theirs."""
     comment_ids = select(Comment.id).where(Comment.post_id == post.id)
     delete_notifications_about(comment_ids)
-    reports.delete_open_reports(comment_ids)
-    reports.delete_open_reports([post.id])
+    reports.clear_reports(comment_ids)
+    reports.clear_reports([post.id])
     photos.delete_photos(photo["id"] for photo in post.photos)
     points.revoke_points(PointKind.POST, post.id)
     db.session.delete(post)

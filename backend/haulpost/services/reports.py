@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Iterable
 
-from sqlalchemy import Select, delete, func, select, text
+from sqlalchemy import Select, delete, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from haulpost.extensions import db
@@ -37,10 +37,12 @@ def count_open_reports(target_id: uuid.UUID) -> int:
     ).scalar_one()
 
 
-def delete_open_reports(target_ids: Iterable[uuid.UUID] | Select[uuid.UUID]) -> None:
-    """For targets that were deleted, which leave nothing to decide."""
-    db.session.execute(
-        delete(ContentReport).where(
-            ContentReport.target_id.in_(target_ids), ContentReport.status == ReportStatus.OPEN
-        )
-    )
+def clear_reports(target_ids: Iterable[uuid.UUID] | Select[uuid.UUID]) -> None:
+    """For targets that are deleted. Open reports have nothing left to decide.
+
+    Closed ones lose their reason: it may name the author, whose purge can no longer find them.
+    """
+    has_target = ContentReport.target_id.in_(target_ids)
+    is_open = ContentReport.status == ReportStatus.OPEN
+    db.session.execute(delete(ContentReport).where(has_target, is_open))
+    db.session.execute(update(ContentReport).where(has_target).values(reason=""))

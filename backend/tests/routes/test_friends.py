@@ -1,10 +1,13 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import time_machine
 
 from haulpost.models.accounts import VerificationState
 from haulpost.utils.clock import get_current_time
+from tests.factories.accounts import UserFactory
+from tests.factories.friends import FriendshipFactory
 from tests.support.clients import run_concurrently
 from tests.support.friends import (
     create_friend,
@@ -171,3 +174,16 @@ def test_search_treats_wildcards_as_text(client, driver):
     friend = create_friend(driver, display_name="100%_Diesel")
 
     assert list_ids(client.get("/friends", query_string={"q": "%_d"})) == [friend.id]
+
+
+def test_concurrent_acceptances_all_count_toward_the_badge(client, driver):
+    requester_ids = [UserFactory().id for _ in range(8)]
+    for requester_id in requester_ids:
+        FriendshipFactory(requester_id=requester_id, addressee_id=driver.id, status="pending")
+
+    run_concurrently(
+        [partial(client.post, f"/friends/{requester_id}/accept") for requester_id in requester_ids]
+    )
+
+    badges = {badge["id"]: badge for badge in client.get("/badges").json["items"]}
+    assert badges["convoy"]["progress"] == 8

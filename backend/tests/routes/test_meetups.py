@@ -1,9 +1,11 @@
+import uuid
 from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
 
 from haulpost.models.accounts import VerificationState
+from haulpost.services.meetups import send_reminder
 from tests.factories.locations import LocationFactory
 from tests.support.clients import list_error_fields
 from tests.support.friends import (
@@ -248,3 +250,11 @@ def test_group_chat_follows_the_invitation_list(client, driver, path, body, invi
 
     assert replacement.client.get(group_path).status_code == 200
     assert invitee.client.get(group_path).status_code == 404
+
+
+def test_reminder_is_sent_when_its_task_runs_a_second_early(path, invitee, providers, clock):
+    clock.move_to(START_TIME - timedelta(hours=1, seconds=1))
+
+    send_reminder(uuid.UUID(path.removeprefix("/meetups/")))
+
+    assert list_push_titles(providers, invitee.id)[1:] == ["In an hour: Dinner"]

@@ -1,5 +1,6 @@
 import io
 from datetime import timedelta
+from functools import partial
 from pathlib import Path
 
 import pytest
@@ -7,10 +8,13 @@ import time_machine
 from PIL import ExifTags, Image
 
 from haulpost.extensions import db
-from haulpost.services.photos import delete_unattached_photos
+from haulpost.models.photos import PhotoPurpose
+from haulpost.services.photo_files import delete_orphaned_files
+from haulpost.services.photos import delete_unattached_photos, store_photo
 from haulpost.utils.clock import get_current_time
-from tests.factories.accounts import UserFactory
-from tests.support.clients import create_client
+from tests.factories.accounts import PASSWORD, UserFactory
+from tests.factories.friends import BlockFactory
+from tests.support.clients import create_client, run_concurrently
 from tests.support.photos import create_image_bytes, upload_photo
 from tests.support.tasks import run_due_tasks
 
@@ -106,3 +110,53 @@ def test_avatar_is_served_at_the_accounts_url(client):
     account = client.patch("/me", json={"avatarPhotoId": photo["id"]}).json
 
     assert client.get(account["avatarUrl"]).mimetype == "image/jpeg"
+
+
+def test_blocked_driver_cannot_load_the_blockers_photo(client, driver):
+    photo, blocked_driver = upload_photo(client).json, UserFactory()
+    BlockFactory(blocker_id=driver.id, blocked_id=blocked_driver.id)
+
+    assert create_client(blocked_driver).get(photo["url"]).status_code == 404
+
+
+def test_block_does_not_hide_a_photo_from_a_moderator(client, driver):
+    photo, moderator = upload_photo(client).json, UserFactory(role="moderator")
+    BlockFactory(blocker_id=driver.id, blocked_id=moderator.id)
+
+    assert create_client(moderator).get(photo["url"]).status_code == 200
+
+
+def test_photo_of_a_closed_account_is_gone_before_the_purge(client):
+    photo = upload_photo(client).json
+
+    client.delete("/me", json={"password": PASSWORD})
+
+    assert create_client(UserFactory()).get(photo["url"]).status_code == 404
+
+
+def test_concurrent_avatar_changes_keep_one_photo(client, driver, settings):
+    bodies = [
+        {"avatarPhotoId": upload_photo(client, purpose="avatar").json["id"]} for _ in range(6)
+    ]
+
+    run_concurrently([partial(client.patch, "/me", json=body) for body in bodies])
+    run_due_tasks()
+
+    assert len(list_stored_files(settings, driver)) == 2
+
+
+@pytest.mark.parametrize(
+    ("age", "expected_file_count"),
+    [(timedelta(minutes=5), 4), (timedelta(days=1), 2), (timedelta(days=8), 4)],
+)
+def test_files_of_a_rolled_back_upload_are_deleted_within_a_week(
+    client, driver, settings, age, expected_file_count
+):
+    upload_photo(client)
+    store_photo(driver, create_image_bytes(), PhotoPurpose.LICENSE)
+    db.session.rollback()
+
+    with time_machine.travel(get_current_time() + age):
+        delete_orphaned_files()
+
+    assert len(list_stored_files(settings, driver)) == expected_file_count

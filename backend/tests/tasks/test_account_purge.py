@@ -11,6 +11,7 @@ from tests.factories.locations import ReviewFactory
 from tests.factories.posts import PostFactory
 from tests.support.activity import MARKER, create_active_driver
 from tests.support.clients import create_client
+from tests.support.moderation import create_moderator_client, decide, send_reports
 from tests.support.rows import insert_row
 from tests.support.sockets import connect_socket
 from tests.support.tasks import run_due_tasks
@@ -189,3 +190,13 @@ def test_active_account_is_never_purged(client, driver):
     db.session.commit()
 
     assert client.get("/me").status_code == 200
+
+
+def test_purge_leaves_no_reason_about_a_removed_post(client, driver):
+    post_id = PostFactory(author_id=driver.id).id
+    send_reports(f"/posts/{post_id}/reports", reason=f"About {MARKER}")
+    decide(create_moderator_client(), post_id, "remove")
+
+    delete_and_purge(client)
+
+    assert list_tables_containing(MARKER) == []

@@ -78,7 +78,7 @@ def delete_own_review(user: User, location_id: uuid.UUID, review_id: uuid.UUID) 
 
 def delete_review(review: Review) -> None:
     points.revoke_points(PointKind.REVIEW, review.id)
-    reports.delete_open_reports([review.id])
+    reports.clear_reports([review.id])
     db.session.execute(delete(Review).where(Review.id == review.id))
 
 

@@ -23,7 +23,7 @@ from haulpost.services import jobs
 from haulpost.services.moderation.log import record_action
 from haulpost.services.moderation.weekly_hours import format_weekly_hours, read_weekly_hours
 from haulpost.services.news import sources
-from haulpost.services.pagination import decode_cursor, split_page
+from haulpost.services.pagination import NameCursor, decode_cursor, split_page
 from haulpost.utils.clock import get_current_time
 
 
@@ -35,7 +35,7 @@ def list_hidden_locations(query: PageQuery) -> ManagedLocationPage:
     key = (Location.name, Location.id)
     statement = select(Location).where(Location.is_hidden).order_by(*key).limit(query.limit + 1)
     if query.cursor:
-        last_key = decode_cursor(query.cursor, tuple[str, uuid.UUID])
+        last_key = decode_cursor(query.cursor, NameCursor)
         statement = statement.where(tuple_(*key) > last_key)
     locations, next_cursor = split_page(
         db.session.scalars(statement).all(), query.limit, lambda row: (row.name, row.id)
