@@ -19,6 +19,7 @@ class Scenario:
     node_tags: dict = field(default_factory=dict)
     has_detour: bool = True
     has_street_above: bool = False
+    has_shallow_fork: bool = False
     approach_degrees: float = 0.015
 
 
@@ -49,6 +50,7 @@ SCENARIOS = {
     "low_tunnel_under_street": Scenario(
         {"maxheight": "11'"}, has_detour=False, has_street_above=True
     ),
+    "ban_beside_shallow_fork": Scenario({"hgv": "no"}, has_detour=False, has_shallow_fork=True),
 }
 
 
@@ -75,4 +77,8 @@ def write_scenarios(path):
             builder.add_way([a, get_position(name, 0, 0.03), b], ROAD_TAGS)
         if scenario.has_street_above:
             builder.add_way([a, get_position(name, 0, 0.00003), b], ROAD_TAGS)
+        if scenario.has_shallow_fork:
+            # Its second vertex is 20 cm from the tagged way.
+            fork = [a, get_position(name, -0.0049, 0.000002), get_position(name, 0, 0.001), b]
+            builder.add_way(fork, ROAD_TAGS)
     builder.write(path)

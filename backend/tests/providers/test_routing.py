@@ -143,6 +143,10 @@ def test_street_above_a_low_tunnel_is_usable(plan):
     assert plan(get_trip_ends("low_tunnel_under_street")).status_code == 201
 
 
+def test_road_that_forks_from_a_banned_one_is_usable(plan):
+    assert plan(get_trip_ends("ban_beside_shallow_fork")).status_code == 201
+
+
 def test_every_leg_of_a_trip_is_verified(plan):
     west, east = get_trip_ends("weight_25250")
 

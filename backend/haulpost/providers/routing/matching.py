@@ -1,8 +1,8 @@
 """Finds the restricted ways that a route drives along, and the restricted nodes that it passes.
 
 Both are found by the vertices that they share with the route, because matching by distance alone
-confuses a street with the tunnel beneath it. A leg starts and ends between two vertices, so its
-two ends are looked up by geometry.
+confuses a street with the tunnel beneath it, and a ramp with one that forks from it. A leg starts
+and ends between two vertices, so its two ends are looked up by geometry.
 """
 
 from collections.abc import Sequence
@@ -62,10 +62,12 @@ def find_restricted_segments(leg: Coordinates) -> list[RestrictedSegment]:
 
     starts, ends, paired_shapes = leg[indexes], leg[indexes + 1], shapes[shape_numbers]
     midpoints = (starts + ends) / 2
-    has_start, has_midpoint, has_end = (
-        shapely.dwithin(paired_shapes, shapely.points(points), TOLERANCE_DEGREES)
-        for points in (starts, midpoints, ends)
+    paired_vertices = shapely.extract_unique_points(shapes)[shape_numbers]
+    has_start, has_end = (
+        _is_near(np.where(_is_leg_end(leg, points), paired_shapes, paired_vertices), points)
+        for points in (starts, ends)
     )
+    has_midpoint = _is_near(paired_shapes, midpoints)
     is_node = shapely.get_dimensions(paired_shapes) == 0
     is_match = np.where(is_node, has_start | has_end, has_start & has_midpoint & has_end)
     node_positions = np.where(has_start[:, np.newaxis], starts, ends)
@@ -87,6 +89,14 @@ def find_restricted_segments(leg: Coordinates) -> list[RestrictedSegment]:
             strict=True,
         )
     ]
+
+
+def _is_near(shapes: Any, points: Coordinates) -> Any:
+    return shapely.dwithin(shapes, shapely.points(points), TOLERANCE_DEGREES)
+
+
+def _is_leg_end(leg: Coordinates, points: Coordinates) -> Any:
+    return (points == leg[0]).all(axis=1) | (points == leg[-1]).all(axis=1)
 
 
 def _load_candidate_restrictions(leg: Coordinates, vertex_keys: list[int]) -> Sequence[Any]:
