@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
 from haulpost.providers.routing.matching import RestrictedSegment, find_restricted_segments
-from haulpost.schemas.roads import RestrictionKind, select_exceeded_limits
+from haulpost.schemas.roads import RestrictionKind, RoadLimits, select_exceeded_limits
 from haulpost.schemas.trucks import TruckDimensions
 from haulpost.utils.geography import Position, compute_distance_m
 from haulpost.utils.vertices import Coordinates
@@ -31,9 +31,15 @@ class ComplianceReport:
 
 
 def check_compliance(legs: Iterable[Coordinates], truck: TruckDimensions) -> ComplianceReport:
+    def is_relevant(limits: RoadLimits) -> bool:
+        return RestrictionKind.HEIGHT in limits.absolute or any(
+            select_exceeded_limits(group, truck)
+            for group in (limits.absolute, limits.through_traffic)
+        )
+
     report = ComplianceReport()
     for leg in legs:
-        segments = find_restricted_segments(leg)
+        segments = find_restricted_segments(leg, is_relevant)
         exceeded_limits = _list_exceeded_limits(segments, truck)
         report.passed_clearances += [
             ExceededLimit(segment, RestrictionKind.HEIGHT, limit, is_through_traffic_only=False)
@@ -60,6 +66,7 @@ def _list_exceeded_limits(
             (segment.limits.absolute, False),
             (segment.limits.through_traffic, True),
         )
+        if limits
         for kind, limit in select_exceeded_limits(limits, truck).items()
     ]
 

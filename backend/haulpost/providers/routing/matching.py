@@ -5,7 +5,7 @@ confuses a street with the tunnel beneath it, and a ramp with one that forks fro
 and ends between two vertices, so its two ends are looked up by geometry.
 """
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -16,26 +16,21 @@ from sqlalchemy import text
 from haulpost.extensions import db
 from haulpost.schemas.roads import RoadLimits
 from haulpost.utils.geography import Position
-from haulpost.utils.vertices import Coordinates, compute_vertex_keys
+from haulpost.utils.vertices import Coordinates, compute_possible_vertex_keys, compute_vertex_keys
 
 # About 30 cm, which covers the engine's rounding of coordinates.
 TOLERANCE_DEGREES = 3e-6
 
+# The subqueries hide the parameters from the planner, so that it reuses one plan for every route.
 CANDIDATE_RESTRICTIONS = text("""
-    SELECT id, road_name, limits, ST_AsBinary(shape) AS shape, vertex_keys
-    FROM (
-        SELECT id, array_remove(array_agg(vertex_key), NULL) AS vertex_keys
-        FROM (
-            SELECT restriction_id AS id, vertex_key FROM road_restriction_vertices
-            WHERE vertex_key = ANY(CAST(:vertex_keys AS bigint[]))
-            UNION ALL
-            SELECT id, NULL FROM road_restrictions
-            WHERE ST_DWithin(shape, ST_Point(:start_lng, :start_lat, 4326), :tolerance)
-               OR ST_DWithin(shape, ST_Point(:end_lng, :end_lat, 4326), :tolerance)
-        ) AS matches
-        GROUP BY id
-    ) AS candidates
-    JOIN road_restrictions USING (id)
+    SELECT id, road_name, CAST(limits AS text) AS limits, ST_AsBinary(shape) AS shape
+    FROM road_restrictions
+    WHERE id = ANY(ARRAY(
+            SELECT restriction_id FROM road_restriction_vertices
+            WHERE vertex_key = ANY(CAST((SELECT CAST(:vertex_keys AS bigint[])) AS bigint[]))
+        ))
+        OR shape && (SELECT ST_Expand(ST_Point(:start_lng, :start_lat, 4326), :tolerance))
+        OR shape && (SELECT ST_Expand(ST_Point(:end_lng, :end_lat, 4326), :tolerance))
 """)
 
 
@@ -50,14 +45,23 @@ class RestrictedSegment:
     limits: RoadLimits
 
 
-def find_restricted_segments(leg: Coordinates) -> list[RestrictedSegment]:
-    """Return the segments in driving order."""
+def find_restricted_segments(
+    leg: Coordinates, is_relevant: Callable[[RoadLimits], bool]
+) -> list[RestrictedSegment]:
+    """Return the segments whose limits `is_relevant` accepts, in driving order."""
     vertex_keys = compute_vertex_keys(leg)
-    restrictions = _load_candidate_restrictions(leg, vertex_keys.tolist())
+    candidates = _load_candidate_restrictions(leg, vertex_keys.tolist())
+    # Many roads have the same limits, which are parsed once.
+    limits_by_json = {
+        limits_json: limits
+        for limits_json in {candidate.limits for candidate in candidates}
+        if is_relevant(limits := RoadLimits.model_validate_json(limits_json))
+    }
+    restrictions = [candidate for candidate in candidates if candidate.limits in limits_by_json]
     if not restrictions or len(leg) < 2:
         return []
     shapes = shapely.from_wkb([restriction.shape for restriction in restrictions])
-    is_shared = np.isin(vertex_keys, [key for row in restrictions for key in row.vertex_keys])
+    is_shared = np.isin(vertex_keys, compute_possible_vertex_keys(shapely.get_coordinates(shapes)))
     indexes, shape_numbers = _find_touching_pairs(leg, is_shared, shapes)
 
     starts, ends, paired_shapes = leg[indexes], leg[indexes + 1], shapes[shape_numbers]
@@ -73,14 +77,13 @@ def find_restricted_segments(leg: Coordinates) -> list[RestrictedSegment]:
     node_positions = np.where(has_start[:, np.newaxis], starts, ends)
     positions = np.where(is_node[:, np.newaxis], node_positions, midpoints)
 
-    limits = [RoadLimits.model_validate(restriction.limits) for restriction in restrictions]
     return [
         RestrictedSegment(
             index=index,
             position=Position(lat, lng),
             restriction_id=restrictions[number].id,
             road_name=restrictions[number].road_name,
-            limits=limits[number],
+            limits=limits_by_json[restrictions[number].limits],
         )
         for index, number, (lng, lat) in zip(
             indexes[is_match].tolist(),
