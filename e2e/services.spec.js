@@ -8,8 +8,12 @@ const {
 	pressButton,
 } = require("./support/controls");
 const { callApi, createDriver, expect, setOffline, test } = require("./support/fixtures");
+const { createLocation } = require("./support/locations");
 
-const createLocation = (columns) => callApi("POST", "/dev/locations", { body: columns });
+const chooseCity = async (page, label) => {
+	await fillField(page, "City or ZIP code", label);
+	await pressButton(page, label);
+};
 
 test("acceptance check 9: job matching", async ({ openApp }) => {
 	const driver = await createDriver({ experience_years: 1, endorsements: ["N"] });
@@ -74,8 +78,7 @@ test("weather for a typed city has its hours, days and radar", async ({ openApp 
 	const page = await openApp({ driver: await createDriver(), path: "/weather", device });
 
 	await pressButton(page, "Enter a city or ZIP");
-	await fillField(page, "City or ZIP code", "Phoenix");
-	await pressButton(page, "Phoenix, AZ");
+	await chooseCity(page, "Phoenix, AZ");
 
 	await expect(page.getByRole("listitem")).toHaveCount(24);
 	await expect(findText(page, "Times in MST")).toBeVisible();
@@ -102,9 +105,43 @@ test("roadside assistance has the position and the nearest provider first", asyn
 	const page = await openApp({ driver: await createDriver(), path: "/roadside", device });
 
 	await expect(findText(page, /64\.8123 North\s+147\.7000 West/)).toBeVisible();
-	await expect(page.getByRole("button", { name: /^Call / }).first()).toHaveAccessibleName(
-		"Call Near Towing",
-	);
+	await expect(
+		page.getByRole("button", { name: /^Call .* Towing/ }).first(),
+	).toHaveAccessibleName("Call Near Towing");
+});
+
+test("a provider is found under Towing by its name alone", async ({ openApp }) => {
+	const position = { lat: 61.2, lng: -149.9 };
+	await createLocation({ type: "maintenance", name: "Inlet Diesel", ...position });
+	await createLocation({
+		type: "maintenance",
+		name: "Inlet Towing",
+		amenities: [],
+		...position,
+	});
+	const page = await openApp({
+		driver: await createDriver(),
+		path: "/roadside",
+		device: { position },
+	});
+	await findText(page, "Inlet Diesel").waitFor();
+
+	await findControl(page, "radio", "Towing").click();
+
+	await expect(findText(page, "Inlet Diesel")).toBeHidden();
+	await expect(findText(page, "Inlet Towing")).toBeVisible();
+});
+
+test("a typed city can be changed", async ({ openApp }) => {
+	const device = { permissions: { location: "denied" } };
+	const page = await openApp({ driver: await createDriver(), path: "/roadside", device });
+	await pressButton(page, "Enter a city or ZIP");
+	await chooseCity(page, "Amarillo, TX");
+
+	await pressButton(page, /^Using Amarillo, TX/);
+	await chooseCity(page, "Tulsa, OK");
+
+	await expect(findText(page, "Using Tulsa, OK")).toBeVisible();
 });
 
 test("a legal request is emailed and listed as sent", async ({ openApp }) => {

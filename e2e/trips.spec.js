@@ -54,6 +54,15 @@ test("the current position can be the origin", async ({ openApp }) => {
 	await expect(findControl(page, "button", "Origin: Near Laramie, WY")).toBeVisible();
 });
 
+test("planning without a destination asks for one", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await chooseStop(page, "Origin", "Denver, CO", "Denver, CO");
+
+	await pressButton(page, "Plan truck route");
+
+	await expect(findControl(page, "heading", "Where to?")).toBeVisible();
+});
+
 test("the route stays readable when map tiles fail", async ({ openApp }) => {
 	const device = { areTilesAvailable: false };
 	const page = await openApp({ driver: await createDriver(), path: "/trip", device });

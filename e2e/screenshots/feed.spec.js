@@ -81,4 +81,9 @@ test("feed while loading and after a failure", async ({ openApp }) => {
 	);
 	await findControl(page, "checkbox", "Question").click();
 	await captureScreen(page, "feed-error");
+	await pressButton(page, "Notifications");
+	await captureScreen(page, "notifications-empty");
+	await page.goto("/posts/00000000-0000-4000-8000-000000000000");
+	await findText(page, "Not here").waitFor();
+	await captureScreen(page, "post-missing");
 });

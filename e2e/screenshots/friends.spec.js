@@ -56,7 +56,8 @@ test("friends, nearby and meetups", async ({ openApp }) => {
 	await captureScreen(page, "meetup-invitees");
 	await pressButton(page, /^Done/);
 	await pressButton(page, "Find a stop");
-	await pressButton(page, / mi · /);
+	await captureScreen(page, "meetup-stop-search");
+	await pressButton(page, / mi \w+ · /);
 	await captureScreen(page, "meetup-form");
 });
 
@@ -85,6 +86,16 @@ test("verification and denied permissions", async ({ openApp }) => {
 	await page.goto("/add-friend/damaged");
 	await findText(page, "No driver found").waitFor();
 	await captureScreen(page, "friends-damaged-link");
+});
+
+test("verification outcomes", async ({ openApp }) => {
+	for (const verification of ["rejected", "verified"]) {
+		const page = await openApp({
+			driver: await createDriver({ verification }),
+			path: "/verification",
+		});
+		await captureScreen(page, `verification-${verification}`);
+	}
 });
 
 test("verification queue", async ({ openApp }) => {

@@ -23,6 +23,9 @@ test("profile and settings", async ({ openApp }) => {
 	await captureSection(page, /Change password/, "account-password");
 	await findControl(page, "button", /Delete account/).scrollIntoViewIfNeeded();
 	await captureScreen(page, "account-settings");
+	await pressButton(page, /^Theme/);
+	await captureScreen(page, "account-theme");
+	await page.keyboard.press("Escape");
 	await pressButton(page, /Delete account/);
 	await fillField(page, "Password", "not-the-password");
 	await pressButton(page, "Delete my account");
@@ -46,6 +49,9 @@ test("moderation editors", async ({ openApp }) => {
 	const page = await openApp({ driver, path: "/moderation" });
 	await pressButton(page, /Locations/);
 	await captureScreen(page, "moderation-locations");
+	await openTab(page, "Hidden");
+	await captureScreen(page, "moderation-locations-hidden");
+	await openTab(page, "Listed");
 	await page
 		.getByRole("button", { name: /Truck stop ·/ })
 		.first()

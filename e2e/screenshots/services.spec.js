@@ -22,6 +22,10 @@ test("services, weather and roadside", async ({ openApp }) => {
 	await captureScreen(page, "services-weather-daily");
 	await openTab(page, "Radar");
 	await captureScreen(page, "services-weather-radar");
+	await pressButton(page, "Open the full radar");
+	await captureScreen(page, "services-weather-radar-full");
+	await pressButton(page, "Back");
+	await findControl(page, "heading", "Radar").waitFor({ state: "hidden" });
 	await pressButton(page, "Back");
 	await pressButton(page, /^Roadside/);
 	await captureScreen(page, "services-roadside");
@@ -61,6 +65,8 @@ test("legal services and jobs", async ({ openApp }) => {
 	await fillField(page, "Title, employer or region", "ice road");
 	await findText(page, "No jobs match").waitFor();
 	await captureScreen(page, "services-jobs-empty");
+	await openTab(page, "Saved");
+	await captureScreen(page, "services-jobs-saved");
 });
 
 test("news, a failure and a denied position", async ({ openApp }) => {

@@ -56,6 +56,9 @@ test("route with a day plan", async ({ openApp }) => {
 	await findControl(page, "checkbox", "Parking").click();
 	await pressButton(page, "Show the satellite map");
 	await captureScreen(page, "route-map-layers");
+	await pressButton(page, "Share ETA");
+	await captureScreen(page, "route-share");
+	await page.keyboard.press("Escape");
 	await pressButton(page, "See gate");
 	await captureScreen(page, "route-gate");
 	await pressButton(page, "Back");
@@ -70,9 +73,14 @@ test("route with a day plan", async ({ openApp }) => {
 test("trucks", async ({ openApp }) => {
 	const page = await openApp({ driver: await createDriver(), path: "/trucks" });
 	await pressButton(page, /^Truck:/);
-	await captureScreen(page, "trucks-menu");
-	await pressButton(page, "Edit");
+
 	await fillField(page, "Gross weight", "800000");
 	await pressButton(page, "Save truck");
 	await captureScreen(page, "trucks-form-error");
+	await page.goto("/trucks");
+	await pressButton(page, "Add a truck");
+	await findControl(page, "radio", "Fuel tanker").click();
+	await pressButton(page, "Save truck");
+	await pressButton(page, /^Truck: Fuel tanker/);
+	await captureScreen(page, "trucks-menu");
 });

@@ -4,6 +4,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { usePalette } from "../context/PaletteContext";
+import { useIsNarrow } from "../hooks/useIsNarrow";
 import { BUTTON_HEIGHT, RADII } from "../theme/metrics";
 
 const getColors = (palette, variant) =>
@@ -28,6 +29,8 @@ export const Button = ({
 	...props
 }) => {
 	const { foreground, background } = getColors(usePalette(), variant);
+	// A button that shares a narrow row gives the icon's room to its label.
+	const hasIcon = !(useIsNarrow() && isFlexible) && Boolean(icon);
 	return (
 		<Touchable
 			label={accessibilityLabel}
@@ -46,7 +49,7 @@ export const Button = ({
 			{isLoading ? (
 				<ActivityIndicator color={foreground} />
 			) : (
-				icon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
+				hasIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
 			)}
 			<AppText variant={isCompact ? "itemTitle" : "button"} color={foreground} isCentered>
 				{label}
@@ -67,5 +70,5 @@ const styles = StyleSheet.create({
 		gap: 8,
 	},
 	compact: { minHeight: 44, borderRadius: RADII.field },
-	flexible: { flex: 1 },
+	flexible: { flex: 1, paddingHorizontal: 8 },
 });

@@ -47,7 +47,7 @@ export const ConfirmationProvider = ({ children }) => {
 					/>
 					<Button
 						label={request.cancelLabel ?? "Cancel"}
-						variant="neutral"
+						variant={request.cancelVariant ?? "neutral"}
 						onPress={() => answerRequest(false)}
 					/>
 				</ModalSheet>
@@ -56,5 +56,8 @@ export const ConfirmationProvider = ({ children }) => {
 	);
 };
 
-/** Returns a function of { title, message, confirmLabel, cancelLabel?, variant? } to a promised boolean. */
+/**
+ * Returns a function of { title, message, confirmLabel, cancelLabel?, variant?, cancelVariant? }
+ * to a promised boolean. Closing the sheet cancels.
+ */
 export const useConfirmation = () => useContext(ConfirmationContext);

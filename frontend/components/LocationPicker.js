@@ -25,7 +25,7 @@ const LocationSearch = ({ title, filters, onSelect, onClose }) => {
 			<BackButton onPress={onClose} />
 			<SearchField
 				isFlexible
-				placeholder="Stop, brand or town"
+				placeholder="Stop, brand or city"
 				value={text}
 				onChange={setText}
 			/>
@@ -45,7 +45,7 @@ const LocationSearch = ({ title, filters, onSelect, onClose }) => {
 				}}
 				ItemSeparatorComponent={Divider}
 				renderItem={({ item }) => (
-					<LocationRow location={item} onPress={() => onSelect(item)} />
+					<LocationRow location={item} origin={place} onPress={() => onSelect(item)} />
 				)}
 			/>
 		</Screen>

@@ -6,7 +6,8 @@ import { Column, Row } from "./Stacks";
 import { Tag } from "./Tag";
 import { Touchable } from "./Touchable";
 import { useCurrentTime } from "../hooks/useCurrentTime";
-import { formatAge, formatMiles, joinDetails } from "../utils/format";
+import { useIsNarrow } from "../hooks/useIsNarrow";
+import { formatAge, formatCount, formatMiles, joinDetails } from "../utils/format";
 import {
 	LOCATION_TYPES,
 	PARKING_LEVELS,
@@ -16,7 +17,9 @@ import {
 	getLiveStatus,
 	getScaleNoun,
 } from "../utils/locations";
+import { formatDirection } from "../utils/positions";
 
+const MIN_DIRECTED_DISTANCE_MI = 0.5;
 const PARKING_TYPES = ["truck_stop", "rest_area", "parking"];
 const REPORTED_TYPES = ["scale", "weigh_station", "truck_wash"];
 
@@ -30,11 +33,17 @@ const createScaleTag = (location, { status, observedAt }, now) => ({
 	tone: SCALE_STATUSES[status].tone,
 });
 
-const listTags = (location, { parking, fuel, scale }, now) => {
-	const hasParking = PARKING_TYPES.includes(location.type);
+const listTags = (location, { parking, fuel, scale }, { isFuelList, now }) => {
+	const hasParking = PARKING_TYPES.includes(location.type) && !isFuelList;
 	const showsHours = !scale && location.openState !== "unknown";
 	return [
+		isFuelList && !fuel && { label: "No price reported" },
 		parking ? createParkingTag(parking, now) : hasParking && { label: "Parking unknown" },
+		!parking &&
+			hasParking &&
+			location.parkingSpaces > 0 && {
+				label: formatCount(location.parkingSpaces, "space"),
+			},
 		scale && createScaleTag(location, scale, now),
 		!scale &&
 			!showsHours &&
@@ -49,8 +58,25 @@ const listTags = (location, { parking, fuel, scale }, now) => {
 	].filter(Boolean);
 };
 
-/** A location with its live status. `distanceText` replaces the distance; `trailing` holds controls. */
-export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
+const describeDistance = (location, origin) =>
+	origin && location.distanceMi >= MIN_DIRECTED_DISTANCE_MI
+		? `${formatMiles(location.distanceMi)} ${formatDirection(origin, location)}`
+		: formatMiles(location.distanceMi);
+
+/**
+ * A location with its live status. `origin` is where its distance was measured from.
+ * `distanceText` replaces the distance, `detail` replaces the address, and `trailing` holds controls.
+ */
+export const LocationRow = ({
+	location,
+	origin,
+	distanceText,
+	detail = location.address,
+	isFuelList,
+	trailing,
+	onPress,
+}) => {
+	const hasTile = !(useIsNarrow() && trailing);
 	const now = useCurrentTime();
 	const type = LOCATION_TYPES[location.type];
 	const status = getLiveStatus(location, now);
@@ -59,7 +85,7 @@ export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
 	return (
 		<Row>
 			<Touchable isSubtle onPress={onPress} style={styles.content}>
-				<IconTile icon={type.icon} tone={type.tone} />
+				{hasTile && <IconTile icon={type.icon} tone={type.tone} />}
 				<Column gap={4} isFlexible>
 					<Row style={styles.heading}>
 						<Column gap={1} isFlexible>
@@ -69,7 +95,7 @@ export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
 							<AppText variant="secondary" numberOfLines={2}>
 								{distanceText ??
 									joinDetails(
-										hasDistance ? formatMiles(location.distanceMi) : location.address,
+										hasDistance && describeDistance(location, origin),
 										formatRating(location),
 										type.label,
 									)}
@@ -87,8 +113,13 @@ export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
 							</Column>
 						)}
 					</Row>
+					{Boolean(detail) && (
+						<AppText variant="secondary" numberOfLines={1} style={styles.detail}>
+							{detail}
+						</AppText>
+					)}
 					<Row gap={6} isWrapping>
-						{listTags(location, status, now).map((tag) => (
+						{listTags(location, status, { isFuelList, now }).map((tag) => (
 							<Tag key={tag.label} {...tag} />
 						))}
 					</Row>
@@ -102,5 +133,6 @@ export const LocationRow = ({ location, distanceText, trailing, onPress }) => {
 const styles = StyleSheet.create({
 	content: { flex: 1, paddingVertical: 10, flexDirection: "row", gap: 12 },
 	heading: { alignItems: "flex-start" },
+	detail: { marginTop: -3 },
 	price: { alignItems: "flex-end", marginTop: -2 },
 });

@@ -32,7 +32,11 @@ export const useSheetSurfaceProps = () => {
 		handleIndicatorStyle: [styles.handle, { backgroundColor: palette.handle }],
 		backgroundStyle: [
 			styles.background,
-			{ backgroundColor: palette.panelBackground, boxShadow: palette.raisedShadow },
+			{
+				backgroundColor: palette.panelBackground,
+				borderColor: palette.outline,
+				boxShadow: palette.raisedShadow,
+			},
 		],
 	};
 };
@@ -92,6 +96,10 @@ export const ModalSheet = ({ isOpen, onClose, title, children }) => {
 
 const styles = StyleSheet.create({
 	handle: { width: 40, height: 5 },
-	background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+	background: {
+		borderTopWidth: 1,
+		borderTopLeftRadius: RADII.sheet,
+		borderTopRightRadius: RADII.sheet,
+	},
 	content: { paddingHorizontal: GUTTER, gap: GAP },
 });

@@ -68,6 +68,8 @@ const CurrentPositionOption = ({ onSelect }) => {
 export const PlaceSearch = ({
 	title,
 	placeholder = "City or ZIP code",
+	shortPlaceholder,
+	maxCityCount = Infinity,
 	renderMoreOptions,
 	onSelect,
 	onClose,
@@ -82,6 +84,7 @@ export const PlaceSearch = ({
 				autoFocus
 				isFlexible
 				placeholder={placeholder}
+				shortPlaceholder={shortPlaceholder}
 				value={text}
 				onChange={setText}
 			/>
@@ -102,16 +105,18 @@ export const PlaceSearch = ({
 					{(places) =>
 						places.length > 0 && (
 							<PanelList>
-								{places.map((place) => (
-									<ListRow
-										key={place.label}
-										icon={PLACE_ICONS[place.kind]}
-										tone="neutral"
-										title={place.label}
-										trailing={null}
-										onPress={() => onSelect(place)}
-									/>
-								))}
+								{places
+									.filter(({ kind }, index) => kind !== "city" || index < maxCityCount)
+									.map((place) => (
+										<ListRow
+											key={place.label}
+											icon={PLACE_ICONS[place.kind]}
+											tone="neutral"
+											title={place.label}
+											trailing={null}
+											onPress={() => onSelect(place)}
+										/>
+									))}
 							</PanelList>
 						)
 					}

@@ -7,7 +7,8 @@ import { Panel } from "./Panel";
 import { Row } from "./Stacks";
 import { Tag } from "./Tag";
 import { useCallPhone } from "../hooks/useCallPhone";
-import { formatMiles, joinDetails } from "../utils/format";
+import { formatMiles, formatPhone, joinDetails } from "../utils/format";
+import { LOCATION_TYPES } from "../utils/locations";
 
 const OPEN_STATE_TAGS = {
 	open: { label: "Open now", tone: "success" },
@@ -16,9 +17,10 @@ const OPEN_STATE_TAGS = {
 };
 
 /** A directory location that a driver phones. `children` are further actions. */
-export const ProviderPanel = ({ provider, icon, tone, children }) => {
+export const ProviderPanel = ({ provider, hasTypeTag, children }) => {
 	const navigation = useNavigation();
 	const callPhone = useCallPhone();
+	const { label, icon, tone } = LOCATION_TYPES[provider.type];
 
 	return (
 		<Panel style={styles.panel}>
@@ -33,6 +35,7 @@ export const ProviderPanel = ({ provider, icon, tone, children }) => {
 				onPress={() => navigation.navigate("Location", { locationId: provider.id })}
 			>
 				<Row isWrapping gap={6} style={styles.tags}>
+					{hasTypeTag && <Tag label={label} />}
 					<Tag {...OPEN_STATE_TAGS[provider.openState]} />
 					{provider.reviewCount > 0 && (
 						<Tag
@@ -49,7 +52,7 @@ export const ProviderPanel = ({ provider, icon, tone, children }) => {
 						<Button
 							isCompact
 							icon="call"
-							label={children ? "Call" : `Call ${provider.phone}`}
+							label={children ? "Call" : `Call ${formatPhone(provider.phone)}`}
 							accessibilityLabel={`Call ${provider.name}`}
 							style={styles.call}
 							onPress={() => callPhone(provider.phone)}

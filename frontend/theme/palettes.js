@@ -1,7 +1,7 @@
 // Colors that are the same in both themes: fills under white text, and drawings over photos.
 const FIXED_COLORS = {
 	onFill: "#FFFFFF",
-	onFillTint: "rgba(255, 255, 255, 0.16)",
+
 	scrim: "rgba(4, 8, 18, 0.6)",
 	photoBackground: "#000000",
 	fills: {

@@ -1,5 +1,6 @@
 import { joinDetails } from "./format";
 import { formatHour, getLocalHour } from "./localTime";
+import { formatBearing } from "./positions";
 
 // `nightIcon` replaces the sun after dark.
 const CONDITIONS = {
@@ -43,7 +44,6 @@ export const HAZARDS = {
 	fog: { label: "Fog", icon: "weather-fog", advice: "Slow down and use low beams." },
 };
 
-const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 const NAMED_HOURS = { 0: "midnight", 12: "noon" };
 
 export const describeCondition = ({ condition, isDay = true }) => {
@@ -59,8 +59,7 @@ export const describeWind = ({ windMph, windDirectionDeg }) => {
 	if (windMph === null) {
 		return null;
 	}
-	const direction =
-		windDirectionDeg !== null && COMPASS_POINTS[Math.round(windDirectionDeg / 45) % 8];
+	const direction = windDirectionDeg !== null && formatBearing(windDirectionDeg);
 	return ["wind", direction, `${windMph} mph`].filter(Boolean).join(" ");
 };
 

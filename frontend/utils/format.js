@@ -40,6 +40,10 @@ export const formatAge = (time, now = new Date()) => {
 	return format(date, isThisYear(date) ? "MMM d" : "MMM d, yyyy");
 };
 
+/** "(217) 555-0142" for a North American number, and any other number as it is. */
+export const formatPhone = (phone) =>
+	phone.replace(/^(?:\+1[ -]?)?(\d{3})[ -]?(\d{3})[ -]?(\d{4})$/, "($1) $2-$3");
+
 export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Joins the parts that are present: "Wyoming · 12 min ago". */

@@ -1,14 +1,22 @@
 import { StyleSheet } from "react-native";
 
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { IconButton } from "../IconButton";
 import { TextField } from "./TextField";
 
-export const SearchField = ({ value, onChange, placeholder, ...props }) => (
+/** `shortPlaceholder` is shown on a narrow screen. */
+export const SearchField = ({
+	value,
+	onChange,
+	placeholder,
+	shortPlaceholder = placeholder,
+	...props
+}) => (
 	<TextField
 		icon="search"
 		value={value}
 		onChange={onChange}
-		placeholder={placeholder}
+		placeholder={useIsNarrow() ? shortPlaceholder : placeholder}
 		accessibilityLabel={placeholder}
 		autoCorrect={false}
 		enterKeyHint="search"

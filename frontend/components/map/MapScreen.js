@@ -17,6 +17,9 @@ import { MapCanvas } from "./MapCanvas";
 const HEADER_HEIGHT = 63;
 const OFFLINE_BANNER_HEIGHT = 44;
 const COLLAPSED_SHEET_HEIGHT = 96;
+// Indexes of the sheet's snap points.
+export const HALF_OPEN_INDEX = 1;
+export const EXPANDED_INDEX = 2;
 
 /** It opens at `initialIndex`, and from then on moves by itself. */
 const MapSheet = ({ initialIndex, ...props }) => {
@@ -66,7 +69,7 @@ export const MapScreen = ({
 	const [height, setHeight] = useState(0);
 	const [isLaidOut, setIsLaidOut] = useState(false);
 	const [controlsHeight, setControlsHeight] = useState(0);
-	const [sheetIndex, setSheetIndex] = useState(1);
+	const [sheetIndex, setSheetIndex] = useState(HALF_OPEN_INDEX);
 	const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (footer ? 0 : insets.bottom);
 	const topClearance =
 		insets.top + HEADER_HEIGHT + (useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT);
@@ -93,7 +96,7 @@ export const MapScreen = ({
 				{map && height > 0 && controlsHeight > 0 && (
 					<MapCanvas
 						coveredTop={insets.top + controlsHeight}
-						coveredBottom={snapPoints[Math.min(sheetIndex, 1)]}
+						coveredBottom={snapPoints[Math.min(sheetIndex, HALF_OPEN_INDEX)]}
 						{...map}
 					/>
 				)}

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SatelliteToggle } from "./SatelliteToggle";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
 import { fetchNearestCity } from "../../queries/geocoding";
 import { GUTTER } from "../../theme/metrics";
@@ -46,11 +47,7 @@ export const PinMap = ({ title = "Drop a pin", initialPosition, onSelect, onClos
 			onBack={onClose}
 			headerActions={
 				<>
-					<IconButton
-						icon={isSatellite ? "map" : "satellite-variant"}
-						label={isSatellite ? "Show the road map" : "Show the satellite view"}
-						onPress={() => setIsSatellite(!isSatellite)}
-					/>
+					<SatelliteToggle isSatellite={isSatellite} onChange={setIsSatellite} />
 					<IconButton
 						icon="search"
 						label="Jump to a city"

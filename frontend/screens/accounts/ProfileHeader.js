@@ -11,7 +11,7 @@ import { usePalette } from "../../context/PaletteContext";
 import { useBadgesQuery, useStandingQuery } from "../../queries/points";
 import { RADII } from "../../theme/metrics";
 import { JOB_TYPE_LABELS } from "../../utils/drivers";
-import { formatCount, formatNumber, joinDetails } from "../../utils/format";
+import { formatNumber, joinDetails } from "../../utils/format";
 import { STATE_NAMES } from "../../utils/states";
 
 const Figure = ({ value, label, screenName }) => {
@@ -43,7 +43,6 @@ export const ProfileHeader = ({ account }) => {
 						{joinDetails(
 							STATE_NAMES[account.homeState],
 							JOB_TYPE_LABELS[account.jobType],
-							formatCount(account.experienceYears, "year"),
 						)}
 					</AppText>
 				</Column>
@@ -51,12 +50,12 @@ export const ProfileHeader = ({ account }) => {
 			<Row gap={8} style={styles.figures}>
 				<Figure
 					value={standing && formatNumber(standing.points)}
-					label="Week’s points"
+					label="Points"
 					screenName="Leaderboard"
 				/>
 				<Figure
 					value={standing?.rank && `#${formatNumber(standing.rank)}`}
-					label="Rank"
+					label="This week"
 					screenName="Leaderboard"
 				/>
 				<Figure

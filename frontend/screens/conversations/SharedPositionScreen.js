@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import { Button } from "../../components/Button";
-import { IconButton } from "../../components/IconButton";
 import { MapCanvas } from "../../components/map/MapCanvas";
 import { MapPin } from "../../components/map/MapPin";
+import { SatelliteToggle } from "../../components/map/SatelliteToggle";
 import { Screen } from "../../components/Screen";
 import { useRouteTo } from "../../hooks/useRouteTo";
 import { computeBoundsAround } from "../../utils/geometry";
@@ -19,11 +19,7 @@ export const SharedPositionScreen = ({ route: { params: place } }) => {
 			title={place.label}
 			isScrollable={false}
 			headerActions={
-				<IconButton
-					icon={isSatellite ? "map" : "satellite-variant"}
-					label={isSatellite ? "Show the road map" : "Show the satellite view"}
-					onPress={() => setIsSatellite(!isSatellite)}
-				/>
+				<SatelliteToggle isSatellite={isSatellite} onChange={setIsSatellite} />
 			}
 			footer={
 				<Button label="Route there" icon="navigate" onPress={() => routeTo(place)} />

@@ -13,7 +13,7 @@ const COMMON_REASONS = {
 	"Cut off": "Part of the license is cut off.",
 	Expired: "This license has expired.",
 	"Not a CDL": "This isn’t a commercial driver’s license.",
-	"Name differs": "The name doesn’t match your profile.",
+	Glare: "Glare hides part of the license.",
 };
 const REASON_RULES = createTextRules(
 	"VerificationRejectionRequest",

@@ -15,7 +15,7 @@ import { useAccount } from "../../queries/accounts";
 import { useMatchingJobsQuery, useSavedJobsQuery } from "../../queries/jobs";
 import { GAP, GUTTER } from "../../theme/metrics";
 import { JOB_TYPE_LABELS } from "../../utils/drivers";
-import { formatCount } from "../../utils/format";
+import { formatCount, joinDetails } from "../../utils/format";
 import { listOptions } from "../../utils/options";
 
 const VIEWS = listOptions({ matches: "Matches", saved: "Saved" });
@@ -24,11 +24,10 @@ const TYPE_LABELS = { any: "Any type", ...JOB_TYPE_LABELS };
 const renderJob = ({ item }) => <JobPanel job={item} />;
 
 const describeQualifications = ({ experienceYears, endorsements }) =>
-	`For ${formatCount(experienceYears, "year")} of experience and ${
-		endorsements.length > 0
-			? `endorsements ${endorsements.join(", ")}`
-			: "no endorsements"
-	}`;
+	joinDetails(
+		`Matched to ${formatCount(experienceYears, "year")}`,
+		endorsements.length > 0 ? `${endorsements.join(", ")} endorsed` : "no endorsements",
+	);
 
 const MatchingJobs = ({ onEditProfile }) => {
 	const account = useAccount();

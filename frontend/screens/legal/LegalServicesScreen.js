@@ -51,7 +51,7 @@ const ProviderList = ({ onRequestContact }) => (
 	<PagedList
 		query={useLegalProvidersQuery(useDriverPlace().place)}
 		renderItem={({ item }) => (
-			<ProviderPanel provider={item} icon="gavel" tone="warning">
+			<ProviderPanel provider={item}>
 				{item.acceptsRequests && (
 					<Button
 						isCompact
@@ -64,9 +64,9 @@ const ProviderList = ({ onRequestContact }) => (
 				)}
 			</ProviderPanel>
 		)}
-		footer={
-			<AppText variant="secondary" isCentered>
-				Partners are independent of Haulpost. Ask about fees before you hire anyone.
+		header={
+			<AppText variant="secondary">
+				Lawyers are independent of Haulpost. Ask about fees before you hire one.
 			</AppText>
 		}
 		empty={{

@@ -8,6 +8,7 @@ import { MenuSheet } from "../../components/MenuSheet";
 import { Column, Row } from "../../components/Stacks";
 import { Touchable } from "../../components/Touchable";
 import { formatCount } from "../../utils/format";
+import { removeNearPrefix } from "../../utils/positions";
 
 const SORTS = {
 	distance: { label: "Nearest", icon: "navigate", description: "Closest first" },
@@ -24,7 +25,7 @@ const SORTS = {
 };
 
 const describeCenter = ({ kind, label }) =>
-	kind === "area" ? "In this area" : `Near ${label?.replace(/^Near /, "") ?? "you"}`;
+	kind === "area" ? "In this area" : `Near ${removeNearPrefix(label ?? "you")}`;
 
 export const DirectoryHeading = ({
 	query,

@@ -12,11 +12,15 @@ import { SearchField } from "../../components/fields/SearchField";
 import { IconButton } from "../../components/IconButton";
 import { ListRow } from "../../components/ListRow";
 import { LocationRow } from "../../components/LocationRow";
-import { MapScreen } from "../../components/map/MapScreen";
+import {
+	EXPANDED_INDEX,
+	HALF_OPEN_INDEX,
+	MapScreen,
+} from "../../components/map/MapScreen";
 import { SheetList } from "../../components/map/SheetList";
 import { Divider } from "../../components/Panel";
-import { PlaceGate } from "../../components/PlaceGate";
 import { PlacePicker } from "../../components/PlacePicker";
+import { PlacePrompt } from "../../components/PlacePrompt";
 import { Screen } from "../../components/Screen";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
@@ -26,8 +30,6 @@ import { RADII } from "../../theme/metrics";
 import { SERVICES, formatCredits } from "../../utils/locations";
 
 const MIN_CITY_SEARCH_LENGTH = 3;
-const HALF_OPEN_INDEX = 1;
-const EXPANDED_INDEX = 2;
 
 const CitySuggestion = ({ text, onSelect }) => {
 	const isSearchable = text.length >= MIN_CITY_SEARCH_LENGTH;
@@ -114,6 +116,7 @@ const Directory = ({ navigation, preset, place }) => {
 			<SearchField
 				isFlexible
 				placeholder="Stop, brand or city"
+				shortPlaceholder="Stop or city"
 				value={text}
 				onChange={changeText}
 			/>
@@ -172,7 +175,11 @@ const Directory = ({ navigation, preset, place }) => {
 							<CitySuggestion text={search.q} onSelect={chooseCenter} />
 						</>
 					}
-					footer={<AppText variant="secondary">{formatCredits()}</AppText>}
+					footer={
+						query.data?.length > 0 && (
+							<AppText variant="secondary">{formatCredits()}</AppText>
+						)
+					}
 					placeholder={{ shape: "row", count: 5 }}
 					offlineMessage="Searching needs signal. Places along your last route still open from the Trip tab."
 					empty={describeEmptyList({
@@ -186,7 +193,12 @@ const Directory = ({ navigation, preset, place }) => {
 					})}
 					ItemSeparatorComponent={Divider}
 					renderItem={({ item }) => (
-						<LocationRow location={item} onPress={() => openLocation(item)} />
+						<LocationRow
+							location={item}
+							origin={center}
+							isFuelList={filters.service === "fuel"}
+							onPress={() => openLocation(item)}
+						/>
 					)}
 				/>
 			</MapScreen>
@@ -214,7 +226,7 @@ export const DirectoryScreen = ({ navigation, route: { params } }) => {
 		<Directory key={preset} navigation={navigation} preset={preset} place={place} />
 	) : (
 		<Screen title="Directory">
-			<PlaceGate>{() => null}</PlaceGate>
+			<PlacePrompt />
 		</Screen>
 	);
 };

@@ -8,10 +8,7 @@ import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stacks";
 import { useBrandsQuery } from "../../queries/locations";
 import { AMENITIES, LOCATION_TYPES, TRUCK_MAKE_LABELS } from "../../utils/locations";
-import { listOptions } from "../../utils/options";
-
-const listStyledOptions = (table) =>
-	Object.entries(table).map(([value, { label, icon }]) => ({ value, label, icon }));
+import { listIconOptions, listOptions } from "../../utils/options";
 
 const FilterForm = ({ filters, onChange, onClose }) => {
 	const brands = useBrandsQuery().data ?? [];
@@ -42,15 +39,20 @@ const FilterForm = ({ filters, onChange, onClose }) => {
 				<ChoiceField
 					isMultiple
 					label="Type"
-					options={listStyledOptions(LOCATION_TYPES)}
+					options={listIconOptions(LOCATION_TYPES)}
 					value={filters.type}
 					onChange={(type) => onChange({ ...filters, type, service: null })}
 				/>
 				<ChoiceField
 					isMultiple
 					label="Amenities and services"
-					options={listStyledOptions(AMENITIES)}
+					options={listIconOptions(AMENITIES)}
 					{...bindField("amenities")}
+				/>
+				<ChoiceField
+					label="Shops for a truck make"
+					options={listOptions(TRUCK_MAKE_LABELS)}
+					{...bindField("truckMake")}
 				/>
 				{brands.length > 0 && (
 					<ChoiceField
@@ -59,11 +61,6 @@ const FilterForm = ({ filters, onChange, onClose }) => {
 						{...bindField("brand")}
 					/>
 				)}
-				<ChoiceField
-					label="Shops for a truck make"
-					options={listOptions(TRUCK_MAKE_LABELS)}
-					{...bindField("truckMake")}
-				/>
 			</Column>
 		</Screen>
 	);

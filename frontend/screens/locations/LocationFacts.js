@@ -6,9 +6,11 @@ import { ListRow } from "../../components/ListRow";
 import { PanelList } from "../../components/Panel";
 import { Row } from "../../components/Stacks";
 import { Tag } from "../../components/Tag";
-import { formatCount } from "../../utils/format";
+import { usePlaceLabel } from "../../queries/weather";
+import { formatCount, formatPhone } from "../../utils/format";
 import { formatLocalDate } from "../../utils/localTime";
 import { AMENITIES, TRUCK_MAKE_LABELS } from "../../utils/locations";
+import { spellOutPosition } from "../../utils/positions";
 
 const HoursRow = ({ location: { hours, dailyHours = [], timeZoneAbbreviation } }) =>
 	dailyHours.length === 0 ? (
@@ -28,6 +30,7 @@ const HoursRow = ({ location: { hours, dailyHours = [], timeZoneAbbreviation } }
 
 export const LocationFacts = ({ location, onCall, onProblemPress }) => {
 	const { address, phone, hours, parkingSpaces, truckMakes } = location;
+	const town = usePlaceLabel(address ? null : location);
 	const amenities = Object.keys(AMENITIES).filter((name) =>
 		location.amenities.includes(name),
 	);
@@ -41,8 +44,20 @@ export const LocationFacts = ({ location, onCall, onProblemPress }) => {
 				</Row>
 			)}
 			<PanelList>
-				{address && <ListRow icon="location" tone="neutral" title={address} />}
-				{phone && <ListRow icon="call" tone="neutral" title={phone} onPress={onCall} />}
+				<ListRow
+					icon="location"
+					tone="neutral"
+					title={address || spellOutPosition(location).join(", ")}
+					subtitle={town && `Near ${town}`}
+				/>
+				{phone && (
+					<ListRow
+						icon="call"
+						tone="neutral"
+						title={formatPhone(phone)}
+						onPress={onCall}
+					/>
+				)}
 				{parkingSpaces > 0 && (
 					<ListRow
 						icon="parking"

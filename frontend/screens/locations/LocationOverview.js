@@ -17,6 +17,8 @@ import { formatMiles, formatNumber, joinDetails } from "../../utils/format";
 import { computeDistanceMi } from "../../utils/geometry";
 import { LOCATION_TYPES } from "../../utils/locations";
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 const Heading = ({ location }) => {
 	const palette = usePalette();
 	const { position } = useDriverPlace();
@@ -24,7 +26,10 @@ const Heading = ({ location }) => {
 	const { name, brand, reviewCount } = location;
 	return (
 		<Column gap={3}>
-			<AppText role="heading" variant="figure">
+			<AppText
+				role="heading"
+				variant={name.length > MAX_LARGE_NAME_LENGTH ? "screenTitle" : "figure"}
+			>
 				{name}
 			</AppText>
 			<Row gap={5} isWrapping>
@@ -42,6 +47,7 @@ const Heading = ({ location }) => {
 						position && formatMiles(computeDistanceMi(position, location)),
 					)}
 				</AppText>
+				<AppText variant="secondary">·</AppText>
 				<AppText variant="control" tone={openState.tone}>
 					{openState.text}
 				</AppText>

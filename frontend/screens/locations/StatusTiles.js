@@ -5,8 +5,9 @@ import { Row } from "../../components/Stacks";
 import { Touchable } from "../../components/Touchable";
 import { usePalette } from "../../context/PaletteContext";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { RADII } from "../../theme/metrics";
-import { formatAge } from "../../utils/format";
+import { formatAge, joinDetails } from "../../utils/format";
 import {
 	PARKING_LEVELS,
 	SCALE_STATUSES,
@@ -20,7 +21,7 @@ const describeTiles = (location, now) => {
 	return {
 		parking: { title: "Parking", report: parking, ...PARKING_LEVELS[parking?.level] },
 		fuel: {
-			title: fuel?.isStale ? "Stale price" : "Diesel",
+			title: "Diesel",
 			report: fuel,
 			label: fuel && formatPrice(fuel.dieselPerGal),
 			tone: fuel?.isStale === false ? "success" : undefined,
@@ -38,17 +39,24 @@ export const StatusTiles = ({ location, kinds, onPress }) => {
 	const palette = usePalette();
 	const now = useCurrentTime();
 	const tiles = describeTiles(location, now);
+	const isCrowded = useIsNarrow() && kinds.length > 2;
 	return (
 		<Row gap={8} style={styles.tiles}>
 			{kinds.map((kind) => {
 				const { title, report, label, tone = "neutral" } = tiles[kind];
-				const age = report && formatAge(report.observedAt, now);
+				const age =
+					report &&
+					joinDetails(report.isStale && "Stale", formatAge(report.observedAt, now));
 				return (
 					<Touchable
 						key={kind}
 						label={`${title}: ${report ? `${label}, ${age}` : "unknown"}`}
 						onPress={() => onPress(kind)}
-						style={[styles.tile, { backgroundColor: palette.tones[tone].background }]}
+						style={[
+							styles.tile,
+							isCrowded && styles.crowdedTile,
+							{ backgroundColor: palette.tones[tone].background },
+						]}
 					>
 						<AppText variant="label" tone={tone} numberOfLines={1}>
 							{title}
@@ -58,12 +66,12 @@ export const StatusTiles = ({ location, kinds, onPress }) => {
 							tone={tone}
 							numberOfLines={1}
 							adjustsFontSizeToFit
-							style={report && styles.value}
+							style={isCrowded ? styles.crowdedValue : report && styles.value}
 						>
 							{label ?? "Unknown"}
 						</AppText>
 						<AppText variant="secondary" tone={tone}>
-							{age ?? "Tap to report"}
+							{age ?? (isCrowded ? "Report it" : "Tap to report")}
 						</AppText>
 					</Touchable>
 				);
@@ -78,7 +86,8 @@ const styles = StyleSheet.create({
 		flex: 1,
 		padding: 10,
 		borderRadius: RADII.button,
-		justifyContent: "space-between",
 	},
 	value: { fontSize: 24, lineHeight: 30 },
+	crowdedTile: { paddingHorizontal: 8 },
+	crowdedValue: { fontSize: 17 },
 });

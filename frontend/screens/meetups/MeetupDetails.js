@@ -40,7 +40,7 @@ const SummaryPanel = ({ meetup }) => {
 				</AppText>
 				<ListRow
 					icon="calendar"
-					title={`${formatLocalDate(meetup.startsAt, "EEEE, MMM d")} · ${formatVenueTime(meetup)}`}
+					title={`${formatLocalDate(meetup.startsAt, "EEE, MMM d")} · ${formatVenueTime(meetup)}`}
 					subtitle={formatOwnTime(meetup)}
 				/>
 				<ListRow

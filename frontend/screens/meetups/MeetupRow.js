@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { ListRow } from "../../components/ListRow";
+import { Row } from "../../components/Stacks";
 import { Tag } from "../../components/Tag";
 import { usePalette } from "../../context/PaletteContext";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useAccount } from "../../queries/accounts";
 import { RADII } from "../../theme/metrics";
 import { joinDetails } from "../../utils/format";
@@ -37,6 +39,8 @@ const getTag = ({ cancelled, hostId, ownResponse }, accountId) => {
 export const MeetupRow = ({ meetup, isPast }) => {
 	const navigation = useNavigation();
 	const tag = getTag(meetup, useAccount().id);
+	const isNarrow = useIsNarrow();
+	const tagElement = (!isPast || meetup.cancelled) && <Tag {...tag} style={styles.tag} />;
 	const isActive = !isPast && !meetup.cancelled;
 	const ownTime = isActive && formatOwnTime(meetup);
 	return (
@@ -49,12 +53,11 @@ export const MeetupRow = ({ meetup, isPast }) => {
 				formatVenueTime(meetup),
 				isActive && `${meetup.goingCount} going`,
 			)}
-			trailing={
-				!isPast || meetup.cancelled ? <Tag {...tag} style={styles.tag} /> : undefined
-			}
+			trailing={tagElement && !isNarrow ? tagElement : undefined}
 			onPress={() => navigation.navigate("Meetup", { meetupId: meetup.id })}
 		>
 			{ownTime && <AppText variant="secondary">{ownTime}</AppText>}
+			{tagElement && isNarrow && <Row style={styles.tagLine}>{tagElement}</Row>}
 		</ListRow>
 	);
 };
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 	},
 	tag: { flexShrink: 0 },
+	tagLine: { marginTop: 3 },
 });

@@ -4,8 +4,7 @@ import { useState } from "react";
 import { Button } from "../../components/Button";
 import { SearchField } from "../../components/fields/SearchField";
 import { ListRow } from "../../components/ListRow";
-import { PagedList } from "../../components/PagedList";
-import { PanelList } from "../../components/Panel";
+import { PagedPanelList } from "../../components/PagedPanelList";
 import { Screen } from "../../components/Screen";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useJobListingsQuery } from "../../queries/moderation";
@@ -20,16 +19,14 @@ export const JobListingsScreen = ({ navigation }) => {
 	const query = useJobListingsQuery(useDebouncedValue(text.trim()));
 	const openEditor = (job) => navigation.navigate("JobEditor", { job });
 
-	const renderListing = ({ item: job }) => (
-		<PanelList>
-			<ListRow
-				icon="briefcase"
-				tone={getClosedReason(job) ? "neutral" : "success"}
-				title={job.title}
-				subtitle={joinDetails(getClosedReason(job), job.employer, job.region)}
-				onPress={() => openEditor(job)}
-			/>
-		</PanelList>
+	const renderListing = (job) => (
+		<ListRow
+			icon="briefcase"
+			tone={getClosedReason(job) ? "neutral" : "success"}
+			title={job.title}
+			subtitle={joinDetails(getClosedReason(job), job.employer, job.region)}
+			onPress={() => openEditor(job)}
+		/>
 	);
 
 	return (
@@ -38,10 +35,10 @@ export const JobListingsScreen = ({ navigation }) => {
 			isScrollable={false}
 			footer={<Button icon="add" label="Post a job" onPress={() => openEditor()} />}
 		>
-			<PagedList
+			<PagedPanelList
 				query={query}
-				renderItem={renderListing}
-				placeholder={{ shape: "row" }}
+				renderRow={renderListing}
+
 				header={
 					<SearchField
 						placeholder="Title, employer or region"

@@ -15,7 +15,7 @@ import {
 	useSaveLocationMutation,
 } from "../../queries/moderation";
 import { AMENITIES, LOCATION_TYPES, TRUCK_MAKE_LABELS } from "../../utils/locations";
-import { listOptions } from "../../utils/options";
+import { listIconOptions, listOptions } from "../../utils/options";
 import {
 	createNumberRules,
 	createTextRules,
@@ -36,13 +36,6 @@ const OPTIONAL_TEXT_FIELDS = {
 	},
 };
 const OPTIONAL_TEXT_NAMES = Object.keys(OPTIONAL_TEXT_FIELDS);
-
-const listDescribedOptions = (descriptions) =>
-	Object.entries(descriptions).map(([value, { label, icon }]) => ({
-		value,
-		label,
-		icon,
-	}));
 
 const getFormValues = (location) => ({
 	name: location?.name ?? "",
@@ -104,7 +97,7 @@ const LocationForm = ({ location }) => {
 				rules={{ required: "Choose a type." }}
 				label="Type"
 				placeholder="Choose a type"
-				options={listDescribedOptions(LOCATION_TYPES)}
+				options={listIconOptions(LOCATION_TYPES)}
 			/>
 			<FormField
 				as={PinField}
@@ -139,7 +132,7 @@ const LocationForm = ({ location }) => {
 				form={form}
 				name="amenities"
 				label="Amenities"
-				options={listDescribedOptions(AMENITIES)}
+				options={listIconOptions(AMENITIES)}
 			/>
 			<FormField
 				as={ChoiceField}

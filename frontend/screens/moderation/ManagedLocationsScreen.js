@@ -3,8 +3,7 @@ import { useState } from "react";
 import { Button } from "../../components/Button";
 import { SearchField } from "../../components/fields/SearchField";
 import { ListRow } from "../../components/ListRow";
-import { PagedList } from "../../components/PagedList";
-import { PanelList } from "../../components/Panel";
+import { PagedPanelList } from "../../components/PagedPanelList";
 import { Screen } from "../../components/Screen";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -42,20 +41,16 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 		hidden: useHiddenLocationsQuery(),
 	};
 
-	const renderLocation = ({ item: location }) => {
+	const renderLocation = (location) => {
 		const { label, icon, tone } = LOCATION_TYPES[location.type];
 		return (
-			<PanelList>
-				<ListRow
-					icon={icon}
-					tone={tone}
-					title={location.name}
-					subtitle={joinDetails(label, location.address)}
-					onPress={() =>
-						navigation.navigate("LocationEditor", { locationId: location.id })
-					}
-				/>
-			</PanelList>
+			<ListRow
+				icon={icon}
+				tone={tone}
+				title={location.name}
+				subtitle={joinDetails(label, location.address)}
+				onPress={() => navigation.navigate("LocationEditor", { locationId: location.id })}
+			/>
 		);
 	};
 
@@ -71,17 +66,17 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 				/>
 			}
 		>
-			<PagedList
+			<PagedPanelList
 				query={queries[view]}
-				renderItem={renderLocation}
-				placeholder={{ shape: "row" }}
+				renderRow={renderLocation}
+
 				empty={EMPTY_STATES[view]}
 				header={
 					<>
 						<SegmentedControl options={VIEWS} value={view} onChange={setView} />
 						{view === "listed" && (
 							<SearchField
-								placeholder="Name, brand or town"
+								placeholder="Name, brand or city"
 								value={text}
 								onChange={setText}
 							/>

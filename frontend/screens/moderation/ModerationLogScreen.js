@@ -1,8 +1,7 @@
 import { format } from "date-fns";
 
 import { ListRow } from "../../components/ListRow";
-import { PagedList } from "../../components/PagedList";
-import { PanelList } from "../../components/Panel";
+import { PagedPanelList } from "../../components/PagedPanelList";
 import { Screen } from "../../components/Screen";
 import { useModerationLogQuery } from "../../queries/moderation";
 import { joinDetails } from "../../utils/format";
@@ -37,29 +36,27 @@ const describeTarget = ({ kind, targetType, driverName, targetName }) => {
 		: NAME_PREFIXES[targetType] + targetName;
 };
 
-const renderAction = ({ item: action }) => {
+const renderAction = (action) => {
 	const { verb, icon, tone } = KINDS[action.kind];
 	return (
-		<PanelList>
-			<ListRow
-				icon={icon}
-				tone={tone}
-				title={`${verb} ${describeTarget(action)}`}
-				subtitle={joinDetails(
-					action.moderatorName ?? "A former moderator",
-					format(new Date(action.createdAt), "MMM d, yyyy, h:mm a"),
-				)}
-			/>
-		</PanelList>
+		<ListRow
+			icon={icon}
+			tone={tone}
+			title={`${verb} ${describeTarget(action)}`}
+			subtitle={joinDetails(
+				action.moderatorName ?? "A former moderator",
+				format(new Date(action.createdAt), "MMM d, yyyy, h:mm a"),
+			)}
+		/>
 	);
 };
 
 export const ModerationLogScreen = () => (
 	<Screen title="History" isScrollable={false}>
-		<PagedList
+		<PagedPanelList
 			query={useModerationLogQuery()}
-			renderItem={renderAction}
-			placeholder={{ shape: "row" }}
+			renderRow={renderAction}
+
 			empty={{
 				icon: "time",
 				title: "Nothing yet",

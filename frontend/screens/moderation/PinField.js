@@ -7,7 +7,6 @@ import { MapPin } from "../../components/map/MapPin";
 import { PinPicker } from "../../components/map/PinPicker";
 import { Panel } from "../../components/Panel";
 import { computeBoundsAround } from "../../utils/geometry";
-import { spellOutPosition } from "../../utils/positions";
 
 const PREVIEW_RADIUS_MI = 1;
 
@@ -20,7 +19,7 @@ export const PinField = ({ value, onChange, error }) => {
 				label="Map pin"
 				icon="pin"
 				placeholder="Drop a pin at the truck entrance"
-				text={value && spellOutPosition(value).join(", ")}
+				text={value && `${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`}
 				error={error}
 				onPress={() => setIsOpen(true)}
 			/>

@@ -2,8 +2,7 @@ import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { useConfirmation } from "../../components/Confirmation";
 import { ListRow } from "../../components/ListRow";
-import { PagedList } from "../../components/PagedList";
-import { PanelList } from "../../components/Panel";
+import { PagedPanelList } from "../../components/PagedPanelList";
 import { Screen } from "../../components/Screen";
 import { useSnackbar } from "../../components/Snackbar";
 import {
@@ -32,31 +31,29 @@ export const SuspendedDriversScreen = () => {
 		}
 	};
 
-	const renderDriver = ({ item: driver }) => (
-		<PanelList>
-			<ListRow
-				leading={<Avatar driver={driver} />}
-				title={driver.displayName}
-				subtitle={STATE_NAMES[driver.homeState]}
-				trailing={
-					<Button
-						isCompact
-						variant="secondary"
-						label="Reinstate"
-						accessibilityLabel={`Reinstate ${driver.displayName}`}
-						onPress={() => confirmReinstatement(driver)}
-					/>
-				}
-			/>
-		</PanelList>
+	const renderDriver = (driver) => (
+		<ListRow
+			leading={<Avatar driver={driver} />}
+			title={driver.displayName}
+			subtitle={STATE_NAMES[driver.homeState]}
+			trailing={
+				<Button
+					isCompact
+					variant="secondary"
+					label="Reinstate"
+					accessibilityLabel={`Reinstate ${driver.displayName}`}
+					onPress={() => confirmReinstatement(driver)}
+				/>
+			}
+		/>
 	);
 
 	return (
 		<Screen title="Suspended drivers" isScrollable={false}>
-			<PagedList
+			<PagedPanelList
 				query={useSuspendedDriversQuery()}
-				renderItem={renderDriver}
-				placeholder={{ shape: "row" }}
+				renderRow={renderDriver}
+
 				empty={{
 					icon: "people",
 					tone: "success",

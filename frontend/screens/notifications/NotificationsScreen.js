@@ -3,8 +3,7 @@ import { useEffect } from "react";
 
 import { AppText } from "../../components/AppText";
 import { ListRow } from "../../components/ListRow";
-import { PagedList } from "../../components/PagedList";
-import { PanelList } from "../../components/Panel";
+import { PagedPanelList } from "../../components/PagedPanelList";
 import { Screen } from "../../components/Screen";
 import { Row } from "../../components/Stacks";
 import { Tag } from "../../components/Tag";
@@ -28,24 +27,23 @@ const NO_NOTIFICATIONS = {
 	message: "Comments, badges, friend requests and meetups show up here.",
 };
 
-const NotificationPanel = ({ notification }) => {
+const NotificationRow = ({ notification }) => {
 	const linkTo = useLinkTo();
 	return (
-		<PanelList>
-			<ListRow
-				{...GROUP_STYLES[notification.group]}
-				title={notification.title}
-				onPress={() => linkTo(notification.path)}
-			>
-				<AppText numberOfLines={2}>{notification.body}</AppText>
-				<Row gap={8}>
-					<AppText variant="secondary">
-						{capitalizeText(formatAge(notification.createdAt))}
-					</AppText>
-					{!notification.isRead && <Tag label="New" tone="info" />}
-				</Row>
-			</ListRow>
-		</PanelList>
+		<ListRow
+			{...GROUP_STYLES[notification.group]}
+			title={notification.title}
+			trailing={null}
+			onPress={() => linkTo(notification.path)}
+		>
+			<AppText numberOfLines={2}>{notification.body}</AppText>
+			<Row gap={8}>
+				<AppText variant="secondary">
+					{capitalizeText(formatAge(notification.createdAt))}
+				</AppText>
+				{!notification.isRead && <Tag label="New" tone="info" />}
+			</Row>
+		</ListRow>
 	);
 };
 
@@ -64,10 +62,9 @@ export const NotificationsScreen = () => {
 
 	return (
 		<Screen title="Notifications" isScrollable={false}>
-			<PagedList
+			<PagedPanelList
 				query={notificationsQuery}
-				renderItem={({ item }) => <NotificationPanel notification={item} />}
-				placeholder={{ shape: "row", count: 6 }}
+				renderRow={(notification) => <NotificationRow notification={notification} />}
 				empty={NO_NOTIFICATIONS}
 			/>
 		</Screen>

@@ -95,7 +95,7 @@ export const LeaderboardScreen = ({ navigation }) => {
 						<Row gap={6} style={styles.reset}>
 							<Icon name="time-outline" size={16} tone="neutral" />
 							<AppText variant="secondary">
-								Resets Monday 12:00 AM Central · {describeTimeLeft(resetsAt)}
+								Resets Monday 12 AM Central · {describeTimeLeft(resetsAt)}
 							</AppText>
 						</Row>
 						<Podium entries={items} onPress={openDriver} />

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { LocalPhoto } from "../../components/RemotePhoto";
 import { Row } from "../../components/Stacks";
-import { RADII } from "../../theme/metrics";
+import { GAP, RADII } from "../../theme/metrics";
 
 export const DraftPhotos = ({ photos, onRemove }) => (
-	<Row isWrapping style={styles.list}>
+	<Row isWrapping gap={0} style={styles.list}>
 		{photos.map((photo, index) => (
 			<View key={photo.name} style={styles.item}>
 				<LocalPhoto photo={photo} style={styles.photo} />
@@ -23,7 +23,7 @@ export const DraftPhotos = ({ photos, onRemove }) => (
 );
 
 const styles = StyleSheet.create({
-	list: { justifyContent: "space-between", columnGap: 0 },
+	list: { justifyContent: "space-between", rowGap: GAP },
 	item: { width: "48.5%", aspectRatio: 3 / 2 },
 	photo: { flex: 1, borderRadius: RADII.field },
 	remove: {

@@ -41,10 +41,10 @@ const ProfilePanel = ({ driver, isOwn }) => (
 					{joinDetails(STATE_NAMES[driver.homeState], JOB_TYPE_LABELS[driver.jobType])}
 				</AppText>
 				<AppText variant="secondary">
-					{joinDetails(
-						`${formatCount(driver.experienceYears, "year")} driving`,
-						`joined ${format(new Date(driver.createdAt), "MMM yyyy")}`,
-					)}
+					{formatCount(driver.experienceYears, "year")} driving
+				</AppText>
+				<AppText variant="secondary">
+					Joined {format(new Date(driver.createdAt), "MMM yyyy")}
 				</AppText>
 			</Column>
 		</Row>

@@ -5,6 +5,7 @@ import { ListRow } from "../../components/ListRow";
 import { PanelList } from "../../components/Panel";
 import { PlacePicker } from "../../components/PlacePicker";
 import { snapToGrid } from "../../utils/grid";
+import { removeNearPrefix } from "../../utils/positions";
 
 /** `value` is { position, town } or null. The exact position never reaches the draft. */
 export const PlaceTagField = ({ value, onChange }) => {
@@ -37,7 +38,7 @@ export const PlaceTagField = ({ value, onChange }) => {
 				onSelect={(place) =>
 					onChange({
 						position: snapToGrid(place),
-						town: place.label.replace(/^Near /, ""),
+						town: removeNearPrefix(place.label),
 					})
 				}
 			/>

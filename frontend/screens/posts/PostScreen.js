@@ -81,6 +81,7 @@ export const PostScreen = ({ navigation, route }) => {
 				accessibilityLabel="Add a comment"
 				placeholder="Add a comment"
 				multiline
+				numberOfLines={form.formState.isDirty ? undefined : 1}
 				isFlexible
 				style={styles.input}
 			/>

@@ -42,7 +42,7 @@ const QueuedWritePanel = ({ item }) => {
 export const WriteQueueScreen = () => {
 	const items = useQueuedWrites();
 	return (
-		<Screen title="Waiting to send">
+		<Screen title="Unsent items">
 			{items.length === 0 && (
 				<EmptyState
 					icon="cloud-done"

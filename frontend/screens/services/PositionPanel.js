@@ -5,6 +5,7 @@ import { Panel } from "../../components/Panel";
 import { Column, Row } from "../../components/Stacks";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useShareText } from "../../hooks/useShareText";
 import { usePlaceLabel } from "../../queries/weather";
 import { spellOutPosition } from "../../utils/positions";
@@ -13,6 +14,7 @@ import { spellOutPosition } from "../../utils/positions";
 export const PositionPanel = () => {
 	const { systemSettings } = useAdapters();
 	const shareText = useShareText();
+	const isNarrow = useIsNarrow();
 	const { position, isApproximate, place, status, requestPosition } = useDriverPlace();
 	const town = usePlaceLabel(place);
 
@@ -21,7 +23,7 @@ export const PositionPanel = () => {
 			<Notice
 				tone="warning"
 				icon="location"
-				message={`Distances are from ${town}. Give the dispatcher your highway, direction and mile marker.`}
+				message="Give the dispatcher your highway, direction and mile marker."
 				action={{
 					label: "Use my exact position",
 					onPress: status === "denied" ? systemSettings.open : requestPosition,
@@ -50,7 +52,7 @@ export const PositionPanel = () => {
 			<Row gap={8}>
 				<Column gap={2} isFlexible>
 					<AppText variant="label">Tell the dispatcher</AppText>
-					<AppText selectable variant="figure">
+					<AppText selectable variant={isNarrow ? "smallFigure" : "figure"}>
 						{spellOutPosition(position).join("\n")}
 					</AppText>
 				</Column>

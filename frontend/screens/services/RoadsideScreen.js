@@ -2,44 +2,48 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { PositionPanel } from "./PositionPanel";
-import { PROVIDER_FILTER_LABELS, PROVIDER_FILTERS } from "./providerFilters";
+import { PROVIDER_FILTERS } from "./providerFilters";
+import { TypedPlacePanel } from "./TypedPlacePanel";
 import { Chip, ChipBar } from "../../components/Chip";
 import { Notice } from "../../components/Notice";
 import { PagedList } from "../../components/PagedList";
-import { PlaceGate } from "../../components/PlaceGate";
+import { PlacePrompt } from "../../components/PlacePrompt";
 import { ProviderPanel } from "../../components/ProviderPanel";
 import { Screen } from "../../components/Screen";
+import { useCallPhone } from "../../hooks/useCallPhone";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
 import { queryKeys } from "../../queries/queryKeys";
 import { useNearestLocationsQuery } from "../../queries/roadside";
-import { listOptions } from "../../utils/options";
 
 const POSITION_INTERVAL_MS = 20_000;
 
-const renderProvider = ({ item }) => (
-	<ProviderPanel provider={item} icon="build" tone="error" />
-);
+const renderProvider = ({ item }) => <ProviderPanel provider={item} hasTypeTag />;
 
-const EmergencyNotice = () => (
-	<Notice
-		tone="error"
-		icon="warning"
-		message="Hurt or blocking a lane? Call 911 first."
-	/>
-);
+const EmergencyNotice = () => {
+	const callPhone = useCallPhone();
+	return (
+		<Notice
+			tone="error"
+			icon="warning"
+			message="Hurt or blocking a lane?"
+			action={{ label: "Call 911 first", onPress: () => callPhone("911") }}
+		/>
+	);
+};
 
 const ProviderList = ({ place }) => {
-	const [kind, setKind] = useState("roadside");
+	const [kind, setKind] = useState("all");
 	return (
 		<PagedList
-			query={useNearestLocationsQuery(place, PROVIDER_FILTERS[kind])}
+			query={useNearestLocationsQuery(place, PROVIDER_FILTERS[kind].params)}
 			renderItem={renderProvider}
 			header={
 				<>
 					<EmergencyNotice />
 					<PositionPanel />
+					<TypedPlacePanel />
 					<ChipBar>
-						{listOptions(PROVIDER_FILTER_LABELS).map(({ value, label }) => (
+						{Object.entries(PROVIDER_FILTERS).map(([value, { label }]) => (
 							<Chip
 								key={value}
 								role="radio"
@@ -77,8 +81,14 @@ export const RoadsideScreen = () => {
 
 	return (
 		<Screen title="Roadside Assistance" isScrollable={!place}>
-			{!place && <EmergencyNotice />}
-			<PlaceGate>{() => <ProviderList place={place} />}</PlaceGate>
+			{place ? (
+				<ProviderList place={place} />
+			) : (
+				<>
+					<EmergencyNotice />
+					<PlacePrompt />
+				</>
+			)}
 		</Screen>
 	);
 };

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";
 
 import { PROVIDER_FILTERS } from "./providerFilters";
+import { TypedPlacePanel } from "./TypedPlacePanel";
 import { WeatherTile } from "./WeatherTile";
 import { AppText } from "../../components/AppText";
 import { IconTile } from "../../components/IconTile";
@@ -53,7 +54,7 @@ const ServiceTile = ({ icon, tone, title, detail, onPress }) => (
 export const ServicesScreen = ({ navigation }) => {
 	const queryClient = useQueryClient();
 	const { place } = useDriverPlace();
-	const roadside = useNearestLocationsQuery(place, PROVIDER_FILTERS.roadside).data?.[0];
+	const roadside = useNearestLocationsQuery(place, PROVIDER_FILTERS.all.params).data?.[0];
 	const truckStop = useNearestLocationsQuery(place, NEAREST_TRUCK_STOP).data?.[0];
 	const legalQuery = useLegalProvidersQuery(place);
 	const jobSummary = useJobSummaryQuery().data;
@@ -64,6 +65,7 @@ export const ServicesScreen = ({ navigation }) => {
 			onRefresh={() => invalidateKeys(queryClient, REFRESHED_KEYS)}
 		>
 			<WeatherTile onPress={() => navigation.navigate("Weather")} />
+			<TypedPlacePanel />
 			<Row style={styles.tiles}>
 				<ServiceTile
 					icon="build"

@@ -47,9 +47,11 @@ export const WeatherTile = ({ onPress }) => {
 					<AppText variant="control" color={color} numberOfLines={1}>
 						{joinDetails("Weather", placeLabel)}
 					</AppText>
-					<AppText variant="display" color={color} style={styles.temperature}>
-						{weather?.current.temperatureF ?? "––"}°
-					</AppText>
+					{weather && (
+						<AppText variant="display" color={color} style={styles.temperature}>
+							{weather.current.temperatureF}°
+						</AppText>
+					)}
 					<AppText color={color}>
 						{weather
 							? summarizeConditions(weather.current)
@@ -81,7 +83,7 @@ export const WeatherTile = ({ onPress }) => {
 };
 
 const styles = StyleSheet.create({
-	tile: { borderWidth: 0 },
+	tile: { minHeight: 134, justifyContent: "center", borderWidth: 0 },
 	temperature: { fontSize: 54, lineHeight: 60 },
 	warning: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.tile },
 });

@@ -8,7 +8,7 @@ import { SheetList } from "../../components/map/SheetList";
 import { Divider } from "../../components/Panel";
 import { useCallPhone } from "../../hooks/useCallPhone";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { joinDetails } from "../../utils/format";
+import { formatPhone } from "../../utils/format";
 
 const FUEL_ORDERS = [
 	{ value: "price", label: "Cheapest first" },
@@ -20,7 +20,15 @@ const STOP_CATEGORIES = ["parking", "scales", "stops", "help"].map((value) => ({
 }));
 
 /** The corridor's fuel when `isFuel`, and otherwise its other locations by category. */
-export const CorridorList = ({ query, header, isFuel, driverMile, onOpen, onAdd }) => {
+export const CorridorList = ({
+	query,
+	header,
+	isFuel,
+	driverMile,
+	stops,
+	onOpen,
+	onAdd,
+}) => {
 	const now = useCurrentTime();
 	const callPhone = useCallPhone();
 	const options = isFuel ? FUEL_ORDERS : STOP_CATEGORIES;
@@ -34,18 +42,22 @@ export const CorridorList = ({ query, header, isFuel, driverMile, onOpen, onAdd 
 			category.includes(location) && location.distanceFromOriginMi >= firstMile,
 	);
 
-	const getAction = (location) =>
-		choice === "help" && location.phone
-			? {
-					icon: "call",
-					label: `Call ${location.name}`,
-					onPress: () => callPhone(location.phone),
-				}
+	const getAction = (location) => {
+		if (choice === "help" && location.phone) {
+			return {
+				icon: "call",
+				label: `Call ${location.name}`,
+				onPress: () => callPhone(location.phone),
+			};
+		}
+		return stops.some(({ locationId }) => locationId === location.id)
+			? { icon: "checkmark", label: `${location.name} is on the route`, disabled: true }
 			: {
 					icon: "add",
 					label: `Add ${location.name} to the route`,
 					onPress: () => onAdd(location),
 				};
+	};
 
 	return (
 		<SheetList
@@ -89,10 +101,11 @@ export const CorridorList = ({ query, header, isFuel, driverMile, onOpen, onAdd 
 			renderItem={({ item }) => (
 				<LocationRow
 					location={item}
-					distanceText={joinDetails(
-						describeCorridorPosition(item, driverMile),
-						choice === "help" && item.phone,
-					)}
+					distanceText={describeCorridorPosition(item, driverMile)}
+					detail={
+						choice === "help" && item.phone ? formatPhone(item.phone) : item.address
+					}
+					isFuelList={isFuel}
 					trailing={<IconButton tone="info" {...getAction(item)} />}
 					onPress={() => onOpen(item)}
 				/>

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { RestrictionList } from "./RestrictionList";
 import { AppText } from "../../components/AppText";
 import { ListRow } from "../../components/ListRow";
@@ -19,7 +21,7 @@ export const PlanFailure = ({ error, stops }) => {
 	}
 	const { blockingRestrictions } = error.details;
 	return (
-		<Panel role="alert">
+		<Panel role="alert" style={styles.panel}>
 			<ListRow
 				icon="hand-left"
 				tone="error"
@@ -35,3 +37,7 @@ export const PlanFailure = ({ error, stops }) => {
 		</Panel>
 	);
 };
+
+const styles = StyleSheet.create({
+	panel: { paddingVertical: 6, gap: 4 },
+});

@@ -20,8 +20,13 @@ import { AppText } from "../../components/AppText";
 import { Chip, ChipBar } from "../../components/Chip";
 import { toggleValue } from "../../components/fields/ChoiceField";
 import { Icon } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
-import { MapScreen, SheetContent } from "../../components/map/MapScreen";
+import {
+	EXPANDED_INDEX,
+	HALF_OPEN_INDEX,
+	MapScreen,
+	SheetContent,
+} from "../../components/map/MapScreen";
+import { SatelliteToggle } from "../../components/map/SatelliteToggle";
 import { Panel } from "../../components/Panel";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
@@ -32,20 +37,22 @@ import { useCorridorQuery, useItineraryQuery, useRouteQuery } from "../../querie
 import { selectTripDraft } from "../../store/tripDraft";
 import { RADII } from "../../theme/metrics";
 import { computeBounds, computeBoundsAround, decodeGeometry } from "../../utils/geometry";
+import { removeNearPrefix } from "../../utils/positions";
 
 const FOCUS_RADIUS_MI = 1;
 const LAYERS = ["parking", "fuel", "scales", "stops"];
-const HALF_OPEN_INDEX = 1;
-const EXPANDED_INDEX = 2;
+
+/** "Chicago" for "Near Chicago, IL". */
+const shortenLabel = (label) => removeNearPrefix(label).replace(/, [A-Z]{2}$/, "");
 
 const RouteTitle = ({ stops, onPress }) => (
 	<Panel label="Show the whole route" onPress={onPress} style={styles.title}>
 		<AppText variant="itemTitle" numberOfLines={1}>
-			{stops[0].label}
+			{shortenLabel(stops[0].label)}
 		</AppText>
 		<Icon name="arrow-forward" size={16} />
 		<AppText variant="itemTitle" numberOfLines={1}>
-			{stops.at(-1).label}
+			{shortenLabel(stops.at(-1).label)}
 		</AppText>
 	</Panel>
 );
@@ -152,11 +159,7 @@ const RouteView = ({ navigation, route }) => {
 				header={
 					<>
 						<RouteTitle stops={route.stops} onPress={() => showPosition(null)} />
-						<IconButton
-							icon={isSatellite ? "map" : "earth"}
-							label={isSatellite ? "Show the road map" : "Show the satellite map"}
-							onPress={() => setIsSatellite(!isSatellite)}
-						/>
+						<SatelliteToggle isSatellite={isSatellite} onChange={setIsSatellite} />
 					</>
 				}
 				controls={<LayerChips layers={layers} onChange={setLayers} />}
@@ -198,6 +201,7 @@ const RouteView = ({ navigation, route }) => {
 						header={heading}
 						isFuel={tab === "fuel"}
 						driverMile={driverMile}
+						stops={route.stops}
 						onOpen={openLocation}
 						onAdd={addStop}
 					/>
@@ -234,6 +238,7 @@ const styles = StyleSheet.create({
 		flex: 1,
 		minHeight: 44,
 		paddingVertical: 0,
+		paddingHorizontal: 12,
 		borderRadius: RADII.field,
 		flexDirection: "row",
 		alignItems: "center",

@@ -12,6 +12,8 @@ import { useLocationsQuery } from "../../queries/locations";
 import { formatMiles, joinDetails } from "../../utils/format";
 import { LOCATION_TYPES, convertToStop } from "../../utils/locations";
 
+// Few enough that directory results start above the keyboard.
+const CITY_RESULT_COUNT = 4;
 const DIRECTORY_RESULT_COUNT = 6;
 
 const PinOption = ({ onPress }) => (
@@ -90,6 +92,8 @@ export const StopPicker = ({ isOpen, onClose, onSelect, ...props }) => {
 			) : (
 				<PlaceSearch
 					placeholder="City, address or truck stop"
+					shortPlaceholder="City, address or stop"
+					maxCityCount={CITY_RESULT_COUNT}
 					renderMoreOptions={renderMoreOptions}
 					onClose={onClose}
 					onSelect={selectStop}

@@ -60,9 +60,10 @@ const StopRow = ({ label, text, textTone, icon, tone, action, onPress }) => (
 	</Row>
 );
 
-export const StopsPanel = ({ stops }) => {
+/** `pickerIndex` is the index of the stop whose picker is open, or null. */
+export const StopsPanel = ({ stops, pickerIndex, onPickerIndexChange }) => {
 	const dispatch = useDispatch();
-	const [pickerIndex, setPickerIndex] = useState(null);
+
 	const [menu, setMenu] = useState({ index: 0, isOpen: false });
 	const lastIndex = stops.length - 1;
 
@@ -110,7 +111,7 @@ export const StopsPanel = ({ stops }) => {
 							icon={icon}
 							tone={tone}
 							action={getAction(index)}
-							onPress={() => setPickerIndex(index)}
+							onPress={() => onPickerIndexChange(index)}
 						/>
 					);
 				})}
@@ -121,14 +122,14 @@ export const StopsPanel = ({ stops }) => {
 						textTone="info"
 						icon="add-circle-outline"
 						tone="info"
-						onPress={() => setPickerIndex(NEW_STOP_INDEX)}
+						onPress={() => onPickerIndexChange(NEW_STOP_INDEX)}
 					/>
 				)}
 			</PanelList>
 			<StopPicker
 				title={getRole(stops, pickerIndex).prompt}
 				isOpen={pickerIndex !== null}
-				onClose={() => setPickerIndex(null)}
+				onClose={() => onPickerIndexChange(null)}
 				onSelect={selectStop}
 			/>
 			<MenuSheet

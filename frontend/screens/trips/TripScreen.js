@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { NearbyShortcuts } from "./NearbyShortcuts";
@@ -28,6 +29,7 @@ export const TripScreen = ({ navigation }) => {
 		? draft.schedule
 		: null;
 	const isOnline = useIsOnline();
+	const [pickerIndex, setPickerIndex] = useState(null);
 	const trucksQuery = useTrucksQuery();
 	const planRoute = usePlanRouteMutation();
 	const truck =
@@ -42,9 +44,14 @@ export const TripScreen = ({ navigation }) => {
 		}
 		navigation.navigate("Route", { routeId });
 	};
+	const planOrAskForStop = () =>
+		stops.includes(null)
+			? setPickerIndex(stops.indexOf(null))
+			: planRoute.mutate(request, { onSuccess: openRoute });
+
 	const reuseStops = (routeStops) => {
 		dispatch(draftReplaced({ stops: routeStops }));
-		showMessage("Those stops are in the planner above.");
+		showMessage("Those stops are in the planner.");
 	};
 	const searchButton = (
 		<IconButton
@@ -56,28 +63,35 @@ export const TripScreen = ({ navigation }) => {
 
 	return (
 		<TabScreen title="Trip" headerActions={searchButton}>
-			<StopsPanel stops={stops} />
+			{!isOnline && (
+				<>
+					<Notice
+						tone="warning"
+						icon="cloud-offline"
+						message="Planning a new route needs signal. The last two routes that you opened still work."
+					/>
+					<RecentRoutes onReuse={reuseStops} />
+				</>
+			)}
+			<StopsPanel
+				stops={stops}
+				pickerIndex={pickerIndex}
+				onPickerIndexChange={setPickerIndex}
+			/>
 			{isFailureCurrent && <PlanFailure error={planRoute.error} stops={stops} />}
 			<QueryState query={trucksQuery} placeholder={{ count: 1 }}>
 				{(trucks) => <TruckSelector trucks={trucks} selectedTruck={truck} load={load} />}
 			</QueryState>
 			<TripOptions schedule={schedule} avoidTolls={avoidTolls} />
-			{!isOnline && (
-				<Notice
-					tone="warning"
-					icon="cloud-offline"
-					message="Planning a new route needs signal. Your last route still opens under Recent."
-				/>
-			)}
 			<Button
 				label="Plan truck route"
 				icon="navigate"
-				disabled={!truck || !isOnline || stops.includes(null)}
+				disabled={!truck || !isOnline}
 				isLoading={planRoute.isPending}
-				onPress={() => planRoute.mutate(request, { onSuccess: openRoute })}
+				onPress={planOrAskForStop}
 			/>
 			<NearbyShortcuts />
-			<RecentRoutes onReuse={reuseStops} />
+			{isOnline && <RecentRoutes onReuse={reuseStops} />}
 		</TabScreen>
 	);
 };

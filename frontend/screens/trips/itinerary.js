@@ -3,6 +3,7 @@ import { differenceInMinutes } from "date-fns";
 
 import { formatCount, formatDuration, formatNumber } from "../../utils/format";
 import { formatLocalDate, formatLocalTime } from "../../utils/localTime";
+import { removeNearPrefix } from "../../utils/positions";
 
 const PAUSE_TITLES = {
 	break: "30-minute break",
@@ -45,12 +46,13 @@ export const getItemTitle = (item) => {
 		const { title } = HAZARDS[item.weather.hazard];
 		return item.label ? `${title} near ${item.label}` : title;
 	}
+	const label = removeNearPrefix(item.label ?? "");
 	return {
 		...PAUSE_TITLES,
-		departure: `Leave ${item.label}`,
-		stop: `Stop at ${item.label}`,
+		departure: `Leave ${label}`,
+		stop: `Stop at ${label}`,
 		fuel: "Cheapest diesel",
-		arrival: `Arrive ${item.label}`,
+		arrival: `Arrive ${label}`,
 	}[item.kind];
 };
 

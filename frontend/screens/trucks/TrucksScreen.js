@@ -13,7 +13,7 @@ import {
 	useTrucksQuery,
 } from "../../queries/trucks";
 
-const ManagedTruck = ({ truck, canDelete, onEdit }) => {
+const ManagedTruck = ({ truck, isOnlyTruck, onEdit }) => {
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const requestConfirmation = useConfirmation();
 	const { showError } = useSnackbar();
@@ -33,7 +33,10 @@ const ManagedTruck = ({ truck, canDelete, onEdit }) => {
 
 	return (
 		<>
-			<TruckPanel truck={truck} onPress={() => setIsMenuOpen(true)} />
+			<TruckPanel
+				truck={truck}
+				onPress={isOnlyTruck ? onEdit : () => setIsMenuOpen(true)}
+			/>
 			<MenuSheet
 				title={truck.name}
 				isOpen={isMenuOpen}
@@ -46,7 +49,7 @@ const ManagedTruck = ({ truck, canDelete, onEdit }) => {
 						tone: "warning",
 						onPress: () => setDefaultTruck.mutate(truck.id, { onError: showError }),
 					},
-					canDelete && {
+					{
 						label: "Delete",
 						icon: "trash",
 						tone: "error",
@@ -75,7 +78,7 @@ export const TrucksScreen = ({ navigation }) => (
 					<ManagedTruck
 						key={truck.id}
 						truck={truck}
-						canDelete={trucks.length > 1}
+						isOnlyTruck={trucks.length === 1}
 						onEdit={() => navigation.navigate("TruckForm", { truckId: truck.id })}
 					/>
 				))

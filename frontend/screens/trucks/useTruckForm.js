@@ -43,7 +43,8 @@ export const useTruckForm = ({ truck, onSaved } = {}) => {
 				"Length limits count the whole rig. A tractor with a 53 ft trailer is about 72 ft.",
 			confirmLabel: `No, the whole rig is ${lengthFt} ft`,
 			cancelLabel: "Yes, let me fix it",
-			variant: "primary",
+			variant: "neutral",
+			cancelVariant: "primary",
 		});
 
 	const submitForm = createSubmitHandler(form, async (values) => {

@@ -7,28 +7,29 @@ import { describeCondition, describeWind } from "../../utils/forecasts";
 import { capitalizeText, joinDetails } from "../../utils/format";
 
 export const CurrentConditions = ({ current }) => (
-	<Row style={styles.row}>
-		<Column gap={0} isFlexible>
+	<Column gap={0} style={styles.conditions}>
+		<Row style={styles.figure}>
 			<AppText variant="display">{current.temperatureF}°</AppText>
-			<AppText tone="neutral">
-				{joinDetails(
-					describeCondition(current).label,
-					current.feelsLikeF !== null && `feels like ${current.feelsLikeF}°`,
-				)}
-			</AppText>
-			<AppText tone="neutral">
-				{capitalizeText(
-					joinDetails(
-						describeWind(current),
-						current.gustMph !== null && `gusts ${current.gustMph}`,
-					),
-				)}
-			</AppText>
-		</Column>
-		<ConditionIcon conditions={current} size={96} />
-	</Row>
+			<ConditionIcon conditions={current} size={76} />
+		</Row>
+		<AppText tone="neutral">
+			{joinDetails(
+				describeCondition(current).label,
+				current.feelsLikeF !== null && `feels like ${current.feelsLikeF}°`,
+			)}
+		</AppText>
+		<AppText tone="neutral">
+			{capitalizeText(
+				joinDetails(
+					describeWind(current),
+					current.gustMph !== null && `gusts to ${current.gustMph} mph`,
+				),
+			)}
+		</AppText>
+	</Column>
 );
 
 const styles = StyleSheet.create({
-	row: { paddingHorizontal: 4, paddingBottom: 4 },
+	conditions: { paddingHorizontal: 4, paddingBottom: 4 },
+	figure: { justifyContent: "space-between" },
 });

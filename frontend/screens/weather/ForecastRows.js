@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { PanelList } from "../../components/Panel";
 import { Column, Row } from "../../components/Stacks";
 import { Tag } from "../../components/Tag";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { describeCondition, formatForecastHour } from "../../utils/forecasts";
 import { capitalizeText, joinDetails } from "../../utils/format";
 
@@ -14,6 +15,8 @@ const MAX_FONT_SCALE = 1.2;
 
 const ForecastRow = ({ title, conditions, temperature, lowTemperature }) => {
 	const { precipitationPercent, windMph, gustMph, hazards } = conditions;
+	const isNarrow = useIsNarrow();
+	const isWindy = hazards.includes("wind");
 	const speeds = [windMph, gustMph].filter((speed) => speed !== null);
 	const label = joinDetails(
 		title,
@@ -35,7 +38,7 @@ const ForecastRow = ({ title, conditions, temperature, lowTemperature }) => {
 			>
 				{title}
 			</AppText>
-			<Row gap={6} isFlexible isWrapping>
+			<Row gap={isNarrow ? 0 : 6} isFlexible style={isNarrow && styles.stacked}>
 				<ConditionIcon conditions={conditions} />
 				{precipitationPercent > 0 && (
 					<AppText variant="secondary" tone="info" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -45,8 +48,8 @@ const ForecastRow = ({ title, conditions, temperature, lowTemperature }) => {
 			</Row>
 			{speeds.length > 0 && (
 				<Tag
-					icon={hazards.includes("wind") ? "warning" : "weather-windy"}
-					tone={hazards.includes("wind") ? "warning" : "neutral"}
+					icon={isWindy ? "warning" : !isNarrow && "weather-windy"}
+					tone={isWindy ? "warning" : "neutral"}
 					label={`${speeds.join("–")} mph`}
 				/>
 			)}
@@ -109,6 +112,7 @@ export const DailyRows = ({ days }) => (
 
 const styles = StyleSheet.create({
 	row: { minHeight: 48, paddingVertical: 6 },
-	title: { width: 66, flexShrink: 0 },
+	stacked: { flexDirection: "column" },
+	title: { width: 60, flexShrink: 0 },
 	temperature: { minWidth: 44, alignItems: "flex-end" },
 });

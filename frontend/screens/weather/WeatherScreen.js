@@ -6,8 +6,8 @@ import { RadarMap } from "./RadarMap";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
-import { PlaceGate } from "../../components/PlaceGate";
 import { PlacePicker } from "../../components/PlacePicker";
+import { PlacePrompt } from "../../components/PlacePrompt";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { SegmentedControl } from "../../components/SegmentedControl";
@@ -79,7 +79,7 @@ export const WeatherScreen = () => {
 					{(weather) => <Forecast place={place} weather={weather} query={query} />}
 				</QueryState>
 			) : (
-				<PlaceGate>{() => null}</PlaceGate>
+				<PlacePrompt />
 			)}
 			<PlacePicker
 				title="Weather for"

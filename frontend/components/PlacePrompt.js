@@ -13,15 +13,12 @@ const MESSAGES = {
 	unavailable: "Your phone can’t find you right now. Type a city or ZIP instead.",
 };
 
-/** Renders `children(place)` once the driver's place is known, and asks for it until then. */
-export const PlaceGate = ({ children }) => {
+/** Asks for the driver's place, on a screen that cannot work without one. */
+export const PlacePrompt = () => {
 	const { systemSettings } = useAdapters();
-	const { status, place, requestPosition, saveTypedPlace } = useDriverPlace();
+	const { status, requestPosition, saveTypedPlace } = useDriverPlace();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-	if (place) {
-		return children(place);
-	}
 	if (status === "loading") {
 		return <LoadingPlaceholder />;
 	}
