@@ -67,7 +67,7 @@ test("a moderator edits a location's name, pin and hours", async ({ openApp }) =
 		body: { name: "Quillfeather Stop", lat: 47.1, lng: -109.4 },
 	});
 	const page = await openModeration(openApp, /Locations/);
-	await fillField(page, "Name, brand or town", "Quillfeather");
+	await fillField(page, "Name, brand or city", "Quillfeather");
 	await pressButton(page, /Quillfeather Stop/);
 
 	await fillField(page, "Name", "Quillfeather Plaza");
