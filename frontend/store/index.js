@@ -39,9 +39,9 @@ export const openAccountStore = (userId, onWriteError) => {
 				createPersistedReducer(userId, slice, onWriteError),
 			]),
 		),
-		// redux-persist's own actions carry functions.
+		// redux-persist's own actions carry functions, and Immer already freezes the state.
 		middleware: (getDefaultMiddleware) =>
-			getDefaultMiddleware({ serializableCheck: false }),
+			getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
 	});
 	return new Promise((resolve) => {
 		const persistor = persistStore(store, null, () => resolve({ store, persistor }));
