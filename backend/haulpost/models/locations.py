@@ -1,5 +1,5 @@
-"""The directory. Two triggers keep derived data current whoever writes, cascades included:
-one recomputes a location's rating from its reviews, the other collects the search terms."""
+"""The directory. Triggers keep derived data current whoever writes, cascades included: they
+recompute a location's rating from its reviews, and collect the search terms and schedules."""
 
 import uuid
 from collections.abc import Mapping
@@ -94,19 +94,22 @@ class ScaleStatus(StrEnum):
 class Location(Base):
     __tablename__ = "locations"
     __table_args__ = (
-        Index(None, "point", postgresql_using="gist"),
-        Index(None, "search_vector", postgresql_using="gin"),
-        Index(None, "amenities", postgresql_using="gin"),
-        Index(None, "truck_makes", postgresql_using="gin"),
+        # A nearest-first scan skips the branches that hold no match, however far the matches are.
+        Index(
+            None,
+            "point",
+            "search_keys",
+            postgresql_using="gist",
+            postgresql_ops={"search_keys": "tsvector_ops (siglen = 512)"},
+        ),
         Index(None, "lat", "lng"),
         Index(None, "name", "id"),
         Index("ix_locations_hidden", "name", "id", postgresql_where=text("is_hidden")),
-        Index(None, "hours", "time_zone", postgresql_where=text("hours <> '24/7'")),
     )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str]
-    type: Mapped[LocationType] = mapped_column(index=True)
+    type: Mapped[LocationType]
     brand: Mapped[str | None]
     truck_makes: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     amenities: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
@@ -132,9 +135,14 @@ class Location(Base):
     time_zone: Mapped[str]
     brand_key: Mapped[str | None] = mapped_column(index=True)
     search_text: Mapped[str] = mapped_column(deferred=True)
-    search_vector: Mapped[Any] = mapped_column(
+    # What the filters match: each word ("wash"), its prefixes ("w-", "wa-", "was-"), and keys
+    # such as "type=scale", "brand=loves", "amenity=def" and "make=mack".
+    search_keys: Mapped[Any] = mapped_column(
         TSVECTOR,
-        Computed("array_to_tsvector(string_to_array(search_text, ' '))", persisted=True),
+        Computed(
+            "build_location_search_keys(search_text, type, brand_key, amenities, truck_makes)",
+            persisted=True,
+        ),
         deferred=True,
     )
 
@@ -165,6 +173,15 @@ class LocationSearchTerm(Base):
     )
 
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+
+
+class LocationSchedule(Base):
+    """Each distinct schedule but "24/7", which the open-now filter evaluates once."""
+
+    __tablename__ = "location_schedules"
+
+    hours: Mapped[str] = mapped_column(primary_key=True)
+    time_zone: Mapped[str] = mapped_column(primary_key=True)
 
 
 class LocationReport(Base):

@@ -68,7 +68,7 @@ class OptionalPositionQuery(RequestModel):
 
 
 class LocationSearchQuery(LocationFilters, OptionalPositionQuery, PageQuery):
-    """Nearest first with lat and lng; by name without them."""
+    """Nearest first with lat and lng. Without them: by name, or with q, from mid-country out."""
 
     sort: LocationSort = LocationSort.DISTANCE
     radius_mi: Annotated[

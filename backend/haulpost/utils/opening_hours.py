@@ -4,9 +4,10 @@ from datetime import date, datetime, time, timedelta
 from enum import StrEnum
 from functools import lru_cache
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
 from opening_hours import OpeningHours, State, validate
+
+from haulpost.utils.time_zones import load_time_zone
 
 ALWAYS_OPEN_HOURS = "24/7"
 
@@ -45,7 +46,7 @@ def get_next_change(hours: str | None, time_zone: str, moment: datetime) -> date
     current_state = schedule.state(start)[0]
     for interval_start, _, state, _ in schedule.intervals(start, end):
         if state != current_state:
-            return interval_start.replace(tzinfo=ZoneInfo(time_zone))
+            return interval_start.replace(tzinfo=load_time_zone(time_zone))
     return None
 
 
@@ -70,7 +71,9 @@ def list_daily_hours(hours: str | None, time_zone: str, moment: datetime) -> lis
 
 
 def _to_local_minute(moment: datetime, time_zone: str) -> datetime:
-    return moment.astimezone(ZoneInfo(time_zone)).replace(tzinfo=None, second=0, microsecond=0)
+    return moment.astimezone(load_time_zone(time_zone)).replace(
+        tzinfo=None, second=0, microsecond=0
+    )
 
 
 @lru_cache(maxsize=8192)

@@ -47,6 +47,14 @@ def test_without_a_position_the_order_is_by_name(client):
     assert [item["name"] for item in client.get("/locations").json["items"]] == ["Alpha", "Bravo"]
 
 
+def test_text_search_without_a_position_gives_no_distance(client):
+    LocationFactory(name="Bravo")
+
+    [item] = client.get("/locations?q=bravo").json["items"]
+
+    assert (item["name"], item["distanceMi"]) == ("Bravo", None)
+
+
 @pytest.mark.parametrize("sort", ["distance", "price", "parking"])
 def test_pages_list_locations_at_one_position_once(client, sort):
     expected = {LocationFactory().name for _ in range(5)}

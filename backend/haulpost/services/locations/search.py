@@ -12,10 +12,11 @@ from haulpost.services.locations import status
 from haulpost.services.locations.filters import load_filtered_rows
 from haulpost.services.pagination import decode_cursor, split_page
 from haulpost.utils.clock import get_current_time
-from haulpost.utils.geography import METERS_PER_MILE
+from haulpost.utils.geography import METERS_PER_MILE, Position
 
 DEFAULT_RADIUS_MI = 50
 BRAND_COUNT = 24
+COUNTRY_CENTER = Position(39.83, -98.58)
 CENTER = "CAST(ST_Point(:lng, :lat, 4326) AS geography)"
 DISTANCE = f"l.point <-> {CENTER}"
 
@@ -56,10 +57,10 @@ ORDERINGS = {
 
 def search_locations(query: LocationSearchQuery) -> LocationPage:
     now = get_current_time()
-    has_center = query.lat is not None
-    ordering = ORDERINGS[query.sort] if has_center else BY_NAME
+    center = _choose_center(query)
+    ordering = ORDERINGS[query.sort] if center else BY_NAME
     key_names = [f"key_{index}" for index in range(len(ordering.keys))]
-    parameters: dict[str, Any] = {"lat": query.lat, "lng": query.lng, "count": query.limit + 1}
+    parameters: dict[str, Any] = {"count": query.limit + 1, **(center._asdict() if center else {})}
     conditions = []
     if query.radius_mi or query.sort != LocationSort.DISTANCE:
         conditions.append(f"ST_DWithin(l.point, {CENTER}, :radius_m, false)")
@@ -75,7 +76,7 @@ def search_locations(query: LocationSearchQuery) -> LocationPage:
         # The nearest-neighbor index cannot break ties by id, so the outer query does.
         keys = ", ".join(map("{} AS {}".format, ordering.keys, key_names))
         order = ", ".join(key_names)
-        distance = f"{key_names[-1]} / {METERS_PER_MILE}" if has_center else "NULL"
+        distance = f"{key_names[-1]} / {METERS_PER_MILE}" if query.lat is not None else "NULL"
         return f"""
             SELECT {status.COLUMNS}, {order}, {distance} AS distance_mi
             FROM (
@@ -87,12 +88,19 @@ def search_locations(query: LocationSearchQuery) -> LocationPage:
         """
 
     rows, next_cursor = split_page(
-        load_filtered_rows(query, build_statement, parameters, now),
+        load_filtered_rows(query, build_statement, parameters, now, has_center=bool(center)),
         query.limit,
         lambda row: tuple(row[name] for name in [*key_names, "id"]),
     )
     items = [status.describe_row(row, now) for row in rows]
     return LocationPage.model_validate({"items": items, "next_cursor": next_cursor})
+
+
+def _choose_center(query: LocationSearchQuery) -> Position | None:
+    """In name order, a text search would read every location that sorts before its matches."""
+    if query.lat is not None and query.lng is not None:
+        return Position(query.lat, query.lng)
+    return COUNTRY_CENTER if query.q.strip() else None
 
 
 def list_brands() -> BrandPage:
