@@ -2,9 +2,13 @@
 x-backend: &backend
   build: backend
   restart: unless-stopped
+  # Longer than gunicorn's graceful timeout and a task's longest outside call.
+  stop_grace_period: 30s
   env_file: .env
   environment:
-    DATABASE_URL: postgresql://haulpost:${POSTGRES_PASSWORD:?}@database/haulpost
+    DATABASE_URL: postgresql://haulpost@database/haulpost
+    # Not in the URL, where its special characters would need escaping.
+    PGPASSWORD: ${POSTGRES_PASSWORD:?}
     MEDIA_STORAGE_URL: /var/lib/haulpost/media
     REDIS_URL: redis://redis
     VALHALLA_URL: http://valhalla:8002
@@ -12,7 +16,7 @@ x-backend: &backend
     TRUSTED_PROXY_COUNT: ${TRUSTED_PROXY_COUNT:-1}
   volumes:
     - media:/var/lib/haulpost/media
-    - ./routing:/routing
+    - routing:/routing
   depends_on:
     database:
       condition: service_healthy
@@ -29,10 +33,13 @@ services:
     command: flask worker
   database:
     image: postgis/postgis:15-3.5
+    command: postgres -c max_connections=200 -c log_error_verbosity=terse
     restart: unless-stopped
     environment:
       POSTGRES_USER: haulpost
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    # Parallel queries and index builds outgrow the default of 64 MB.
+    shm_size: 1gb
     volumes: ["database:/var/lib/postgresql/data"]
     healthcheck:
       test: pg_isready --host 127.0.0.1 --username haulpost
@@ -46,8 +53,9 @@ services:
     image: ghcr.io/valhalla/valhalla:3.9.2
     restart: unless-stopped
     command: valhalla_service /routing/valhalla.json 4
-    volumes: ["./routing:/routing"]
+    volumes: ["routing:/routing"]
 
 volumes:
   database:
   media:
+  routing:

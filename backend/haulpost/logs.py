@@ -18,8 +18,8 @@ from haulpost.errors import ApplicationError
 
 # Their messages name code and network errors, and no values.
 PRINTABLE_ERROR_TYPES = (AttributeError, ImportError, NameError, TypeError, ConnectionError)
-# In gunicorn's messages: a query string, or the quoted part of a malformed request.
-REQUEST_CONTENT = re.compile(r"\?\S+|(?<=^Invalid request) from .*", re.DOTALL)
+# Where a library's message quotes values: a query string, a malformed request, or further lines.
+QUOTED_CONTENT = re.compile(r"\?\S+|(?<=^Invalid request) from .*|\n.*", re.DOTALL)
 MAX_CAUSE_COUNT = 4
 
 logger = structlog.get_logger()
@@ -30,7 +30,7 @@ class LibraryLogHandler(logging.Handler):
 
     def emit(self, record: logging.LogRecord) -> None:
         # Procrastinate's messages quote a task's arguments; `action` names the event without them.
-        event = getattr(record, "action", None) or REQUEST_CONTENT.sub("", record.getMessage())
+        event = getattr(record, "action", None) or QUOTED_CONTENT.sub("", record.getMessage())
         error = record.exc_info[1] if record.exc_info else None
         logger.log(record.levelno, event, logger=record.name, exc_info=error)
 

@@ -75,9 +75,10 @@ def test_every_line_of_a_request_has_its_id(log_failure):
             "Error handling request GET /nearby",
         ),
         ("Invalid request from ip=127.0.0.1: Invalid header: 'Bearer abc'", "Invalid request"),
+        (f"Task exception\nfuture: <Task exception=KeyError({LATITUDE})>", "Task exception"),
     ],
 )
-def test_gunicorn_message_omits_the_content_of_a_request(app, capsys, message, expected):
+def test_library_message_omits_what_it_quotes(app, capsys, message, expected):
     logging.getLogger("gunicorn.error").warning(message)
 
     assert [line["event"] for line in read_log_lines(capsys)] == [expected]
