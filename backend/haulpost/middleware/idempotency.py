@@ -8,6 +8,7 @@ from flask import Response, make_response, request
 
 from haulpost.errors import InvalidInputError
 from haulpost.middleware.authentication import get_current_user
+from haulpost.middleware.request_bodies import is_upload
 from haulpost.services.idempotency import claim_key
 
 HEADER_NAME = "Idempotency-Key"
@@ -41,5 +42,5 @@ def accept_idempotency_key(view: Callable[..., Any]) -> Callable[..., Response]:
 
 def _compute_request_hash() -> str:
     """A multipart body is left out, because its boundary differs on every attempt."""
-    body = request.get_data() if request.is_json else b""
+    body = b"" if is_upload() else request.get_data()
     return hashlib.sha256(f"{request.method} {request.path} ".encode() + body).hexdigest()

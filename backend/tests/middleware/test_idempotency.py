@@ -40,3 +40,12 @@ def test_key_cannot_be_reused_for_other_content(client):
     send_post(client)
 
     assert send_post(client, text="Other").json["code"] == "idempotency_key_reused"
+
+
+def test_key_covers_a_body_without_a_content_type(client):
+    headers = {"Idempotency-Key": "key-1"}
+    client.post("/posts", data='{"text": "Hello"}', headers=headers)
+
+    response = client.post("/posts", data='{"text": "Other"}', headers=headers)
+
+    assert response.json["code"] == "idempotency_key_reused"

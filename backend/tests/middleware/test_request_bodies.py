@@ -51,3 +51,14 @@ def test_upload_past_the_byte_limit_is_refused_unread(client):
         413,
         set(),
     )
+
+
+def test_chunked_body_past_the_byte_limit_is_refused(client):
+    response = client.post(
+        "/posts",
+        data=b'{"text": "Hi"}' + b" " * 300_000,
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == 413

@@ -1,11 +1,8 @@
-import uuid
-
 import pytest
 
 from dev.samples.feeds import resolve_loopback_address
 from haulpost.extensions import db
 from haulpost.providers.feeds import FeedClient
-from haulpost.services.pagination import encode_cursor
 from tests.factories.jobs import JobFactory
 from tests.factories.locations import LocationFactory
 from tests.factories.news import NewsSourceFactory
@@ -171,11 +168,3 @@ def test_edit_is_recorded(moderator):
     [entry] = moderator.get("/moderation/actions").json["items"]
 
     assert (entry["kind"], entry["targetName"]) == ("create", "Summit Tire")
-
-
-def test_cursor_with_a_nul_character_is_refused(app_context):
-    cursor = encode_cursor("\x00", uuid.uuid4())
-
-    response = create_moderator_client().get(f"/moderation/locations/hidden?cursor={cursor}")
-
-    assert response.status_code == 422

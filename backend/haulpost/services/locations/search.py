@@ -10,7 +10,7 @@ from haulpost.models.locations import Location
 from haulpost.schemas.locations import BrandPage, LocationPage, LocationSearchQuery, LocationSort
 from haulpost.services.locations import status
 from haulpost.services.locations.filters import load_filtered_rows
-from haulpost.services.pagination import decode_cursor, split_page
+from haulpost.services.pagination import NameCursor, decode_cursor, split_page
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.geography import METERS_PER_MILE, Position
 
@@ -29,7 +29,7 @@ class Ordering(NamedTuple):
     join: str = ""
 
 
-BY_NAME = Ordering(("l.name",), tuple[str, uuid.UUID])
+BY_NAME = Ordering(("l.name",), NameCursor)
 ORDERINGS = {
     LocationSort.DISTANCE: Ordering((DISTANCE,), tuple[float, uuid.UUID]),
     # Current prices, then stale ones, then locations without a price.
