@@ -13,4 +13,6 @@ const createProject = (platform) => ({
 module.exports = {
 	projects: ["ios", "android"].map(createProject),
 	testTimeout: 60_000,
+	// A worker grows with each file, and Jest kills one that needs over 500 ms to free its heap.
+	workerIdleMemoryLimit: "300MB",
 };
