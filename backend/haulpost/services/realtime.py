@@ -42,13 +42,15 @@ def _run_after_commit(action: Callable[[], object]) -> None:
 
 
 @event.listens_for(db.session, "after_commit")
-def _run_actions(session: Session) -> None:
-    if not session.in_nested_transaction():
-        for action in session.info.pop("after_commit_actions", []):
-            action()
+def _mark_committed(session: Session) -> None:
+    session.info["is_committed"] = not session.in_nested_transaction()
 
 
 @event.listens_for(db.session, "after_transaction_end")
-def _discard_actions(session: Session, transaction: SessionTransaction) -> None:
+def _run_actions(session: Session, transaction: SessionTransaction) -> None:
+    """The connection is back in the pool by now, so a stalled Redis cannot hold it."""
     if transaction.parent is None:
-        session.info.pop("after_commit_actions", None)
+        actions = session.info.pop("after_commit_actions", [])
+        if session.info.pop("is_committed", False):
+            for action in actions:
+                action()

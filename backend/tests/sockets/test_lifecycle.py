@@ -4,7 +4,7 @@ from sqlalchemy import delete
 from haulpost.extensions import db
 from haulpost.models.auth import AuthToken
 from haulpost.services.auth import revoke_all_tokens
-from haulpost.services.realtime import publish_event
+from haulpost.services.realtime import publish_event, socket_server
 from haulpost.sockets.lifecycle import renew_local_connections
 from tests.factories.accounts import UserFactory
 from tests.support.clients import create_client
@@ -74,3 +74,18 @@ def test_event_of_a_rolled_back_transaction_is_dropped(client, driver):
 
 def test_unknown_event_gets_an_error_acknowledgement(client):
     assert connect_socket(client).emit("no.such.event", {})["error"]["status"] == 404
+
+
+def test_event_is_published_without_a_database_connection(driver, monkeypatch):
+    connection_counts = []
+
+    def count_connections(*arguments, **options):
+        connection_counts.append(db.engine.pool.checkedout())
+
+    monkeypatch.setattr(socket_server.server, "emit", count_connections)
+    db.session.refresh(driver)
+
+    publish_event("friends.changed", {}, [driver.id])
+    db.session.commit()
+
+    assert connection_counts == [0]
