@@ -1,10 +1,8 @@
 """A driver's conversations, with the last message and the unread count of each."""
 
-import uuid
-from datetime import UTC, datetime
 from typing import Any
 
-from sqlalchemy import Select, and_, bindparam, case, func, or_, select, true, tuple_
+from sqlalchemy import Select, and_, case, func, or_, select, true
 from sqlalchemy.orm import Bundle
 
 from haulpost.extensions import db
@@ -13,7 +11,7 @@ from haulpost.models.conversations import Conversation, ConversationMember, Mess
 from haulpost.schemas.common import PageQuery
 from haulpost.schemas.conversations import ConversationPage
 from haulpost.schemas.notifications import UnreadCountResponse
-from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.services.visibility import (
     VIEWER_ID,
     build_visibility_condition,
@@ -22,7 +20,6 @@ from haulpost.services.visibility import (
 
 MAX_UNREAD_COUNT = 100
 PREVIEW_LENGTH = 120
-FIRST_KEY = (datetime.max.replace(tzinfo=UTC), uuid.UUID(int=0))
 
 
 def _select_visible_messages(
@@ -66,18 +63,10 @@ def _select_threads() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_page_statement() -> Select[*tuple[Any, ...]]:
-    last_key = tuple_(
-        bindparam("last_time", type_=Conversation.last_activity_at.type),
-        bindparam("last_id", type_=Conversation.id.type),
-    )
-    thread = (
-        _select_threads()
-        .where(tuple_(Conversation.last_activity_at, Conversation.id) < last_key)
-        .order_by(Conversation.last_activity_at.desc(), Conversation.id.desc())
-        .limit(bindparam("row_count"))
-        .subquery()
-    )
+def _build_page_query() -> KeysetQuery:
+    # Cut to one page first, so that only its conversations have their messages read.
+    threads = KeysetQuery(_select_threads(), Conversation.last_activity_at, Conversation.id)
+    thread = threads.statement.subquery()
     preview_columns = (
         Message.type,
         func.left(Message.body, PREVIEW_LENGTH).label("body"),
@@ -90,7 +79,7 @@ def _build_page_statement() -> Select[*tuple[Any, ...]]:
         .limit(1)
         .lateral()
     )
-    return (
+    statement = (
         select(
             *thread.c,
             _count_unread_messages(thread).label("unread_count"),
@@ -100,8 +89,8 @@ def _build_page_statement() -> Select[*tuple[Any, ...]]:
         .select_from(thread)
         .outerjoin(last_message, true())
         .outerjoin(User, User.id == thread.c.peer_id)
-        .order_by(thread.c.last_activity_at.desc(), thread.c.id.desc())
     )
+    return KeysetQuery(statement, thread.c.last_activity_at, thread.c.id)
 
 
 def _build_unread_statement() -> Select[*tuple[Any, ...]]:
@@ -114,31 +103,16 @@ def _build_unread_statement() -> Select[*tuple[Any, ...]]:
     return select(func.coalesce(func.sum(_count_unread_messages(thread)), 0)).select_from(thread)
 
 
-CONVERSATION_PAGE = _build_page_statement()
+CONVERSATION_PAGE = _build_page_query()
 TOTAL_UNREAD_COUNT = _build_unread_statement()
 
 
 def list_conversations(viewer: User, query: PageQuery) -> ConversationPage:
-    last_time, last_id = decode_cursor(query.cursor, TimeCursor) if query.cursor else FIRST_KEY
-    parameters = {
-        "viewer_id": viewer.id,
-        "last_time": last_time,
-        "last_id": last_id,
-        "row_count": query.limit + 1,
-    }
-    rows = db.session.execute(CONVERSATION_PAGE, parameters).all()
-    page_rows, next_cursor = split_page(
-        rows, query.limit, lambda row: (row.last_activity_at, row.id)
-    )
-    items = [
-        {
-            **row._asdict(),
-            "peer": row.peer if row.peer_id else None,
-            "last_message": row.last_message if row.last_message.sent_at else None,
-        }
-        for row in page_rows
-    ]
-    return ConversationPage.model_validate({"items": items, "next_cursor": next_cursor})
+    page = CONVERSATION_PAGE.load_page(query, viewer_id=viewer.id)
+    for item in page["items"]:
+        item["peer"] = item["peer"] if item["peer_id"] else None
+        item["last_message"] = item["last_message"] if item["last_message"].sent_at else None
+    return ConversationPage.model_validate(page)
 
 
 def count_unread_messages(viewer: User) -> UnreadCountResponse:

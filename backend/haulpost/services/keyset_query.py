@@ -34,13 +34,14 @@ class KeysetQuery:
         self.statement = statement.limit(bindparam("row_limit"))
         self._key_names = (time_column.key, id_column.key)
         first_year = 1970 if is_oldest_first else 9999
-        self._first_key = (datetime(first_year, 1, 1, tzinfo=UTC), uuid.UUID(int=0))
+        self._start_time = datetime(first_year, 1, 1, tzinfo=UTC)
 
-    def load_page(self, query: PageQuery, **parameters: Any) -> dict[str, Any]:
-        """Returns the fields of a Page, with a dictionary per row."""
-        last_time, last_id = (
-            decode_cursor(query.cursor, TimeCursor) if query.cursor else self._first_key
-        )
+    def load_page(
+        self, query: PageQuery, *, start_time: datetime | None = None, **parameters: Any
+    ) -> dict[str, Any]:
+        """A Page's fields, with a dictionary per row. `start_time` bounds the first page."""
+        first_key = (start_time or self._start_time, uuid.UUID(int=0))
+        last_time, last_id = decode_cursor(query.cursor, TimeCursor) if query.cursor else first_key
         parameters.update(last_time=last_time, last_id=last_id, row_limit=query.limit + 1)
         result = db.session.execute(self.statement, parameters)
         names = list(result.keys())

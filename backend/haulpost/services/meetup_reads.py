@@ -6,7 +6,7 @@ from datetime import timedelta
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, bindparam, func, inspect, select, tuple_
+from sqlalchemy import Row, Select, func, inspect, select
 from sqlalchemy.orm import aliased
 
 from haulpost.errors import NotFoundError
@@ -14,7 +14,7 @@ from haulpost.extensions import db
 from haulpost.models.accounts import User
 from haulpost.models.meetups import Attendance, Meetup, MeetupParticipant
 from haulpost.schemas.meetups import MeetupListQuery, MeetupPage, MeetupResponse
-from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.services.visibility import (
     VIEWER_ID,
     build_visibility_condition,
@@ -27,17 +27,9 @@ DURATION = timedelta(hours=3)
 
 
 def list_meetups(viewer: User, query: MeetupListQuery) -> MeetupPage:
-    boundary_key = (get_current_time() - DURATION, uuid.UUID(int=0))
-    last_time, last_id = decode_cursor(query.cursor, TimeCursor) if query.cursor else boundary_key
-    parameters = {
-        "viewer_id": viewer.id,
-        "last_time": last_time,
-        "last_id": last_id,
-        "row_count": query.limit + 1,
-    }
-    rows = db.session.execute(_build_page_statement(query.period == "past"), parameters).all()
-    items, next_cursor = split_page(rows, query.limit, lambda row: (row.starts_at, row.id))
-    return MeetupPage.model_validate({"items": items, "next_cursor": next_cursor})
+    meetups = _build_page_query(is_past=query.period == "past")
+    page = meetups.load_page(query, start_time=get_current_time() - DURATION, viewer_id=viewer.id)
+    return MeetupPage.model_validate(page)
 
 
 def get_visible_meetup(viewer: User, meetup_id: uuid.UUID, *, should_lock: bool = False) -> Meetup:
@@ -92,7 +84,7 @@ def _restrict_to_visible(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[A
 
 
 @cache
-def _build_page_statement(is_past: bool) -> Select[*tuple[Any, ...]]:
+def _build_page_query(is_past: bool) -> KeysetQuery:
     guest = aliased(MeetupParticipant)
     going_count = (
         select(func.count())
@@ -113,14 +105,6 @@ def _build_page_statement(is_past: bool) -> Select[*tuple[Any, ...]]:
         MeetupParticipant.response.label("own_response"),
         going_count.label("going_count"),
     ).select_from(Meetup)
-    key = (Meetup.starts_at, Meetup.id)
-    last_key = tuple_(
-        bindparam("last_time", type_=Meetup.starts_at.type),
-        bindparam("last_id", type_=Meetup.id.type),
-    )
-    return (
-        _restrict_to_visible(columns)
-        .where(tuple_(*key) < last_key if is_past else tuple_(*key) > last_key)
-        .order_by(*(column.desc() if is_past else column for column in key))
-        .limit(bindparam("row_count"))
+    return KeysetQuery(
+        _restrict_to_visible(columns), Meetup.starts_at, Meetup.id, is_oldest_first=not is_past
     )

@@ -2,8 +2,9 @@
 
 import uuid
 from datetime import timedelta
+from functools import cache
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
 from haulpost.errors import ConflictError, NotFoundError
@@ -15,8 +16,8 @@ from haulpost.models.verifications import Verification, VerificationStatus
 from haulpost.schemas.common import PageQuery
 from haulpost.schemas.verifications import PendingVerificationPage, VerificationPage
 from haulpost.services.accounts import lock_account
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.services.notifications import notify_driver
-from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
 from haulpost.services.photos import delete_photos, store_photo
 from haulpost.services.realtime import publish_event
 from haulpost.services.visibility import bundle_driver_columns
@@ -52,24 +53,7 @@ def list_own_verifications(user: User) -> VerificationPage:
 
 
 def list_pending_verifications(query: PageQuery) -> PendingVerificationPage:
-    previous = aliased(Verification)
-    previous_reason = (
-        select(previous.reason)
-        .where(previous.user_id == Verification.user_id, previous.decided_at.is_not(None))
-        .order_by(previous.decided_at.desc())
-        .limit(1)
-    )
-    key = (Verification.submitted_at, Verification.id)
-    statement = (
-        select(*key, previous_reason.label("previous_reason"), bundle_driver_columns("driver"))
-        .join(User, User.id == Verification.user_id)
-        .where(Verification.decided_at.is_(None), User.status == AccountStatus.ACTIVE)
-    )
-    if query.cursor:
-        statement = statement.where(tuple_(*key) > decode_cursor(query.cursor, TimeCursor))
-    rows = db.session.execute(statement.order_by(*key).limit(query.limit + 1)).all()
-    items, next_cursor = split_page(rows, query.limit, lambda row: (row.submitted_at, row.id))
-    return PendingVerificationPage.model_validate({"items": items, "next_cursor": next_cursor})
+    return PendingVerificationPage.model_validate(_build_pending_query().load_page(query))
 
 
 def get_license_photo(verification_id: uuid.UUID) -> Photo:
@@ -102,6 +86,24 @@ def delete_expired_license_photos() -> None:
             select(Photo.id).join(Verification).where(Verification.decided_at <= cutoff)
         )
     )
+
+
+@cache
+def _build_pending_query() -> KeysetQuery:
+    previous = aliased(Verification)
+    previous_reason = (
+        select(previous.reason)
+        .where(previous.user_id == Verification.user_id, previous.decided_at.is_not(None))
+        .order_by(previous.decided_at.desc())
+        .limit(1)
+    )
+    key = (Verification.submitted_at, Verification.id)
+    statement = (
+        select(*key, previous_reason.label("previous_reason"), bundle_driver_columns("driver"))
+        .join(User, User.id == Verification.user_id)
+        .where(Verification.decided_at.is_(None), User.status == AccountStatus.ACTIVE)
+    )
+    return KeysetQuery(statement, *key, is_oldest_first=True)
 
 
 def _record_decision(

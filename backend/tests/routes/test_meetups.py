@@ -258,3 +258,19 @@ def test_reminder_is_sent_when_its_task_runs_a_second_early(path, invitee, provi
     send_reminder(uuid.UUID(path.removeprefix("/meetups/")))
 
     assert list_push_titles(providers, invitee.id)[1:] == ["In an hour: Dinner"]
+
+
+@pytest.mark.parametrize(
+    ("period", "elapsed_days", "expected_order"), [("upcoming", 0, [0, 1]), ("past", 5, [1, 0])]
+)
+def test_pages_follow_the_order_of_their_period(
+    client, body, clock, period, elapsed_days, expected_order
+):
+    start_times = [(START_TIME + timedelta(days=days)).isoformat() for days in (0, 1)]
+    ids = [client.post("/meetups", json={**body, "startsAt": t}).json["id"] for t in start_times]
+    clock.shift(timedelta(days=elapsed_days))
+
+    first_page = client.get(f"/meetups?period={period}&limit=1")
+    second_page = client.get(f"/meetups?period={period}&cursor={first_page.json['nextCursor']}")
+
+    assert list_ids(first_page) + list_ids(second_page) == [ids[index] for index in expected_order]

@@ -1,8 +1,9 @@
 """One review per driver and location. A trigger recomputes the location's rating."""
 
 import uuid
+from typing import Any
 
-from sqlalchemy import bindparam, delete, select, tuple_
+from sqlalchemy import bindparam, delete, select
 
 from haulpost.errors import NotFoundError
 from haulpost.extensions import db
@@ -14,8 +15,8 @@ from haulpost.schemas.common import PageQuery
 from haulpost.schemas.reviews import ReviewPage, ReviewRequest, SavedReviewResponse
 from haulpost.services import points, reports
 from haulpost.services.accounts import lock_account
+from haulpost.services.keyset_query import KeysetQuery
 from haulpost.services.locations import get_location
-from haulpost.services.pagination import TimeCursor, decode_cursor, split_page
 from haulpost.services.visibility import (
     VIEWER_ID,
     build_visibility_condition,
@@ -28,29 +29,23 @@ REVIEWS = (
     .where(Review.location_id == bindparam("location_id"))
 )
 OWN_REVIEW = REVIEWS.where(Review.user_id == VIEWER_ID)
-OTHERS_REVIEWS = (
+OTHERS_REVIEWS = KeysetQuery(
     REVIEWS.where(
         Review.user_id != VIEWER_ID, ~Review.hidden, build_visibility_condition(VIEWER_ID)
-    )
-    .order_by(Review.created_at.desc(), Review.id.desc())
-    .limit(bindparam("row_count"))
+    ),
+    Review.created_at,
+    Review.id,
 )
 
 
 def list_reviews(viewer: User, location_id: uuid.UUID, query: PageQuery) -> ReviewPage:
-    parameters = {"viewer_id": viewer.id, "location_id": location_id, "row_count": query.limit + 1}
-    statement, own_review = OTHERS_REVIEWS, None
-    if query.cursor:
-        last_key = decode_cursor(query.cursor, TimeCursor)
-        statement = statement.where(tuple_(Review.created_at, Review.id) < last_key)
-    else:
+    parameters: dict[str, Any] = {"viewer_id": viewer.id, "location_id": location_id}
+    own_review = None
+    if not query.cursor:
         get_location(location_id)
         own_review = db.session.execute(OWN_REVIEW, parameters).first()
-    rows = db.session.execute(statement, parameters).all()
-    items, next_cursor = split_page(rows, query.limit, lambda row: (row.created_at, row.id))
-    return ReviewPage.model_validate(
-        {"items": items, "next_cursor": next_cursor, "own_review": own_review}
-    )
+    page = OTHERS_REVIEWS.load_page(query, **parameters)
+    return ReviewPage.model_validate({**page, "own_review": own_review})
 
 
 def save_review(user: User, location_id: uuid.UUID, request: ReviewRequest) -> SavedReviewResponse:
