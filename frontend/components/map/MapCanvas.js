@@ -1,14 +1,11 @@
-import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
+import { MapAttribution } from "./MapAttribution";
 import { useAdapters } from "../../context/AdaptersContext";
 import { usePalette } from "../../context/PaletteContext";
-import { AppText } from "../AppText";
 import { Notice } from "../Notice";
-import { Touchable } from "../Touchable";
 
-const ATTRIBUTION_URL = "https://www.mapbox.com/about/maps/";
 const EDGE_PADDING = 32;
 const NO_ITEMS = [];
 
@@ -53,41 +50,30 @@ export const MapCanvas = ({
 
 	return (
 		<View
-			style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]}
+			style={[StyleSheet.absoluteFill, styles.frame]}
 			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 		>
-			<MapView
-				mapStyle={isSatellite ? "satellite" : themeStyle}
-				padding={{
-					top: coveredTop + EDGE_PADDING,
-					bottom: coveredBottom + EDGE_PADDING,
-					left: EDGE_PADDING,
-					right: EDGE_PADDING,
-				}}
-				isInteractive={isInteractive}
-				markers={markers}
-				lines={lines}
-				circles={circles}
-				onBoundsChange={handleBoundsChange}
-				onTileStatusChange={setAreTilesAvailable}
-				{...props}
-			/>
+			<View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]}>
+				<MapView
+					mapStyle={isSatellite ? "satellite" : themeStyle}
+					padding={{
+						top: coveredTop + EDGE_PADDING,
+						bottom: coveredBottom + EDGE_PADDING,
+						left: EDGE_PADDING,
+						right: EDGE_PADDING,
+					}}
+					isInteractive={isInteractive}
+					markers={markers}
+					lines={lines}
+					circles={circles}
+					onBoundsChange={handleBoundsChange}
+					onTileStatusChange={setAreTilesAvailable}
+					{...props}
+				/>
+			</View>
 			<View style={[styles.footer, { bottom: coveredBottom + 4 }]}>
 				{areTilesAvailable ? (
-					<Touchable
-						role="link"
-						hitSlop={14}
-						onPress={() => openBrowserAsync(ATTRIBUTION_URL)}
-						style={[styles.attribution, { backgroundColor: palette.panelBackground }]}
-					>
-						<AppText
-							variant="secondary"
-							maxFontSizeMultiplier={1}
-							style={styles.attributionText}
-						>
-							© Mapbox © OpenStreetMap{isSatellite && " © Maxar"}
-						</AppText>
-					</Touchable>
+					<MapAttribution isSatellite={isSatellite} />
 				) : (
 					<Notice tone="neutral" icon="map-outline" message="The map couldn’t load." />
 				)}
@@ -97,13 +83,7 @@ export const MapCanvas = ({
 };
 
 const styles = StyleSheet.create({
+	frame: { pointerEvents: "box-none" },
 	untouchable: { pointerEvents: "none" },
-	footer: { position: "absolute", left: 12, right: 12, pointerEvents: "box-none" },
-	attribution: {
-		alignSelf: "flex-end",
-		paddingHorizontal: 6,
-		borderRadius: 6,
-		opacity: 0.9,
-	},
-	attributionText: { fontSize: 12, lineHeight: 17 },
+	footer: { position: "absolute", left: 8, right: 8, pointerEvents: "box-none" },
 });
