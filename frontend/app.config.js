@@ -1,6 +1,10 @@
+const { checkReleaseSettings, withRequiredMapsKey } = require("./buildSettings");
+
 const BRAND_COLOR = "#1560F0";
 const NIGHT_COLOR = "#070C19";
 const APPLICATION_ID = "com.haulpost.app";
+
+checkReleaseSettings(process.env);
 
 module.exports = {
 	name: "Haulpost",
@@ -80,5 +84,6 @@ module.exports = {
 			"react-native-maps",
 			{ androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY },
 		],
+		[withRequiredMapsKey, process.env.GOOGLE_MAPS_ANDROID_KEY],
 	],
 };

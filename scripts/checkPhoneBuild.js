@@ -54,7 +54,13 @@ const checkBundle = (platform) => {
 /** Prebuild runs on a copy, so that a developer's own native projects stay as they are. */
 const copyProject = () => {
 	const projectDirectory = path.join(OUTPUT_DIRECTORY, "project");
-	for (const name of ["app.config.js", "package.json", "index.js", "assets"]) {
+	for (const name of [
+		"app.config.js",
+		"buildSettings.js",
+		"package.json",
+		"index.js",
+		"assets",
+	]) {
 		fs.cpSync(path.join(FRONTEND_DIRECTORY, name), path.join(projectDirectory, name), {
 			recursive: true,
 		});
@@ -68,6 +74,9 @@ const env = {
 	...process.env,
 	...writePlaceholders(),
 	EXPO_PUBLIC_API_URL: "https://api.example.com",
+	EXPO_PUBLIC_MAPBOX_TOKEN: "pk.placeholder",
+	EXPO_PUBLIC_MAPBOX_LOGO_URL: "https://example.com/mapbox-logo.svg",
+	GOOGLE_MAPS_ANDROID_KEY: "placeholder",
 };
 const runExpo = (cwd, ...expoArguments) =>
 	execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
