@@ -46,6 +46,15 @@ const storeResizedCopy = async (asset) => {
 	return photo;
 };
 
+const storeResizedCopies = async (assets, maxCount) => {
+	const storedPhotos = [];
+	// One at a time: a decoded 50-megapixel photo takes 200 MB.
+	for (const asset of (assets ?? []).slice(0, maxCount)) {
+		storedPhotos.push(await storeResizedCopy(asset));
+	}
+	return storedPhotos;
+};
+
 const SOURCES = {
 	library: {
 		requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
@@ -70,13 +79,11 @@ export const photos = {
 			allowsMultipleSelection: maxCount > 1,
 			selectionLimit: maxCount,
 		});
-		const pickedPhotos = [];
-		// One at a time: a decoded 50-megapixel photo takes 200 MB.
-		for (const asset of (assets ?? []).slice(0, maxCount)) {
-			pickedPhotos.push(await storeResizedCopy(asset));
-		}
-		return { status: "granted", photos: pickedPhotos };
+		return { status: "granted", photos: await storeResizedCopies(assets, maxCount) };
 	},
+	/** Resolves to the photos of a pick during which Android ended the app, once. */
+	takePending: async (maxCount) =>
+		storeResizedCopies((await ImagePicker.getPendingResultAsync())?.assets, maxCount),
 	getUri: (photo) => getFile(photo).uri,
 	/** Resolves to a value for FormData.append. Rejects when the file is gone. */
 	createFormPart: async (photo) => {

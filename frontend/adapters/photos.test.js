@@ -10,6 +10,7 @@ jest.mock("expo-image-manipulator", () => ({
 	SaveFormat: { JPEG: "jpeg" },
 }));
 jest.mock("expo-image-picker", () => ({
+	getPendingResultAsync: jest.fn(),
 	launchCameraAsync: jest.fn(),
 	launchImageLibraryAsync: jest.fn(),
 	requestCameraPermissionsAsync: jest.fn(),
@@ -93,6 +94,20 @@ test("rejects a photo that cannot be decoded", async () => {
 	ImageManipulator.manipulate.mockReturnValue({ renderAsync });
 
 	await expect(pickFromLibrary()).rejects.toThrow("unsupported format");
+});
+
+test("stores the photo of a pick that outlived the app", async () => {
+	ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: PICKED_URI }] });
+
+	const [photo] = await photos.takePending(1);
+
+	expect(storedUris).toContain(photos.getUri(photo));
+});
+
+test("has no pending photos when the picker has no result", async () => {
+	ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+	expect(await photos.takePending(1)).toEqual([]);
 });
 
 test("rejects the form part of a photo whose file is gone", async () => {

@@ -29,6 +29,7 @@ export const createFakeAdapters = (overrides) => ({
 			status: "granted",
 			photos: [{ name: "photo.jpg", width: 4, height: 3 }],
 		})),
+		takePending: async () => [],
 		getUri: (photo) => `file:///${photo.name}`,
 		createFormPart: async (photo) => photo.name,
 		remove: jest.fn(),

@@ -40,6 +40,7 @@ export const photos = {
 					status: "granted",
 					photos: await Promise.all((await chooseFiles(maxCount)).map(storeResizedCopy)),
 				},
+	takePending: async () => [],
 	getUri,
 	createFormPart: async (photo) =>
 		new File([await (await fetch(getUri(photo))).blob()], photo.name),

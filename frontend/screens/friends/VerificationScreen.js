@@ -60,18 +60,18 @@ const PrivacyNotice = () => (
 const LicenseForm = ({ rejectionReason }) => {
 	const { photos } = useAdapters();
 	const backgroundColor = usePalette().tones.info.background;
-	const { pickPhotos, deniedSources } = usePhotoPicker();
 	const offerPush = usePushOffer();
 	const submitLicense = useSubmitLicenseMutation();
 	const [photo, setPhoto] = useState(null);
+	const showPhoto = ([pickedPhoto]) => setPhoto((current) => pickedPhoto ?? current);
+	const { pickPhotos, deniedSources } = usePhotoPicker({
+		recoveryKey: "license",
+		onRecovered: showPhoto,
+	});
 
 	// The phone keeps no copy of the license.
 	useEffect(() => (photo ? () => photos.remove(photo) : undefined), [photo, photos]);
 
-	const pickPhoto = async (source) => {
-		const [pickedPhoto] = await pickPhotos(source);
-		setPhoto((current) => pickedPhoto ?? current);
-	};
 	const sendPhoto = () =>
 		submitLicense.mutateAsync(photo).then(
 			() => offerPush("Hear as soon as a moderator has checked your license."),
@@ -82,7 +82,7 @@ const LicenseForm = ({ rejectionReason }) => {
 		isFlexible: true,
 		isCompact: Boolean(photo),
 		disabled: submitLicense.isPending || deniedSources.includes(source),
-		onPress: () => pickPhoto(source),
+		onPress: async () => showPhoto(await pickPhotos(source)),
 	});
 
 	const footer = (

@@ -41,7 +41,12 @@ export const ComposeScreen = ({ navigation }) => {
 	const { field: topicField } = useController({ control, name: "topic" });
 	const { field: placeField } = useController({ control, name: "place" });
 	const characterCount = countCharacters(useWatch({ control, name: "text" }).trim());
-	const { pickPhotos, deniedSources } = usePhotoPicker();
+	const appendPhotos = (newPhotos) =>
+		photosField.onChange([...form.getValues("photos"), ...newPhotos]);
+	const { pickPhotos, deniedSources } = usePhotoPicker({
+		recoveryKey: "post",
+		onRecovered: appendPhotos,
+	});
 	const enqueuePost = useEnqueueWrite(postWrite);
 	const photos = photosField.value;
 
@@ -56,10 +61,7 @@ export const ComposeScreen = ({ navigation }) => {
 	);
 
 	const addPhotos = async (source) =>
-		photosField.onChange([
-			...photos,
-			...(await pickPhotos(source, maxPhotoCount - photos.length)),
-		]);
+		appendPhotos(await pickPhotos(source, maxPhotoCount - photos.length));
 	const removePhoto = (photo) => {
 		photosField.onChange(photos.filter(({ name }) => name !== photo.name));
 		photoAdapter.remove(photo);
