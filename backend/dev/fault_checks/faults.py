@@ -4,8 +4,8 @@ import os
 import signal
 import time
 
-from fault_checks.processes import Process
-from fault_checks.stack import Stack
+from dev.fault_checks.processes import Process
+from dev.fault_checks.stack import Stack
 
 OUTAGE_SECONDS = 5
 

@@ -1,16 +1,16 @@
-"""python -m fault_checks"""
+"""python -m dev.fault_checks"""
 
 import sys
 import time
 from collections import Counter
 from functools import partial
 
-from fault_checks.audit import list_problems, list_row_ids
-from fault_checks.drivers import create_drivers
-from fault_checks.faults import FAULTS
-from fault_checks.load import Load
-from fault_checks.processes import wait_until
-from fault_checks.stack import LOG_DIRECTORY, Stack, run_stack
+from dev.fault_checks.audit import list_problems, list_row_ids
+from dev.fault_checks.drivers import create_drivers
+from dev.fault_checks.faults import FAULTS
+from dev.fault_checks.load import Load
+from dev.fault_checks.processes import wait_until
+from dev.fault_checks.stack import LOG_DIRECTORY, Stack, run_stack
 
 RECOVERY_TIMEOUT_SECONDS = 90
 # A dead worker's tasks are queued again within 90 seconds.

@@ -15,12 +15,12 @@ from typing import Any
 import httpx
 import psycopg
 
+from dev.fault_checks.processes import Process, wait_until
+from dev.fault_checks.push_gateway import PushGateway
 from dev.osm_writer import OsmBuilder
 from dev.ports import find_free_port
 from dev.settings import BUILD_DIRECTORY
 from dev.tiles import ROUTING_TOOLS_DIRECTORY
-from fault_checks.processes import Process, wait_until
-from fault_checks.push_gateway import PushGateway
 from haulpost.utils.geography import Position
 
 LOG_DIRECTORY = BUILD_DIRECTORY / "fault_checks"

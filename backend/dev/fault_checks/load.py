@@ -11,9 +11,9 @@ from dataclasses import dataclass, field
 from itertools import count
 from typing import Any
 
-from fault_checks.clients import ApiError
-from fault_checks.drivers import Driver
-from fault_checks.stack import ROAD
+from dev.fault_checks.clients import ApiError
+from dev.fault_checks.drivers import Driver
+from dev.fault_checks.stack import ROAD
 
 TEXT_PREFIX = "Written under load"
 # Keeps a driver below the production rate limits for the length of a run.

@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
-from fault_checks.clients import ApiClient
-from fault_checks.stack import Stack
+from dev.fault_checks.clients import ApiClient
+from dev.fault_checks.stack import Stack
 
 # One address may register 20 accounts an hour.
 DRIVER_COUNT = 18

@@ -3,9 +3,9 @@
 import json
 from collections.abc import Iterator
 
-from fault_checks.drivers import EMAIL_DOMAIN, PASSWORD
-from fault_checks.load import TEXT_PREFIX, Load
-from fault_checks.stack import ROAD, Stack
+from dev.fault_checks.drivers import EMAIL_DOMAIN, PASSWORD
+from dev.fault_checks.load import TEXT_PREFIX, Load
+from dev.fault_checks.stack import ROAD, Stack
 
 # The app has words for these in frontend/utils/errorMessages.
 EXPECTED_ERROR_CODES = {"database_unavailable", "routing_unavailable", "timeout", "unreachable"}
