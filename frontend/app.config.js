@@ -4,9 +4,7 @@ const BRAND_COLOR = "#1560F0";
 const NIGHT_COLOR = "#070C19";
 const APPLICATION_ID = "com.haulpost.app";
 
-checkReleaseSettings(process.env);
-
-module.exports = {
+const APP_CONFIG = {
 	name: "Haulpost",
 	slug: "haulpost",
 	scheme: "haulpost",
@@ -86,4 +84,10 @@ module.exports = {
 		],
 		[withRequiredMapsKey, process.env.GOOGLE_MAPS_ANDROID_KEY],
 	],
+};
+
+// A function, because Expo loads this file once, which can be before it sets NODE_ENV.
+module.exports = () => {
+	checkReleaseSettings(process.env);
+	return APP_CONFIG;
 };
