@@ -9,6 +9,7 @@ import { Touchable } from "./Touchable";
 /**
  * An icon tile or `leading` element, a title, and a `trailing` element. `trailing` lies outside the
  * pressable area, so it can hold controls. A pressable row without it shows a chevron.
+ * The title ends after two lines unless `isTitleUnclipped`.
  */
 export const ListRow = ({
 	icon,
@@ -16,6 +17,7 @@ export const ListRow = ({
 	leading,
 	title,
 	titleTone,
+	isTitleUnclipped,
 	subtitle,
 	trailing,
 	onPress,
@@ -26,7 +28,11 @@ export const ListRow = ({
 		<>
 			{leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
 			<Column gap={1} isFlexible>
-				<AppText variant="itemTitle" tone={titleTone} numberOfLines={2}>
+				<AppText
+					variant="itemTitle"
+					tone={titleTone}
+					numberOfLines={isTitleUnclipped ? undefined : 2}
+				>
 					{title}
 				</AppText>
 				{Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}

@@ -9,8 +9,11 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 export const formatFeetAndInches = (inches) =>
 	`${Math.floor(inches / 12)}'${inches % 12}"`;
 
-export const formatMiles = (miles) =>
-	`${miles < 9.95 ? Number(miles.toFixed(1)) : formatNumber(Math.round(miles))} mi`;
+/** Tenths below 10 miles, and whole miles from there on. */
+export const formatMileCount = (miles) =>
+	formatNumber(miles < 9.95 ? Number(miles.toFixed(1)) : Math.round(miles));
+
+export const formatMiles = (miles) => `${formatMileCount(miles)} mi`;
 
 export const formatDuration = (minutes) => {
 	const roundedMinutes = Math.round(minutes);

@@ -11,6 +11,9 @@ export const spellOutPosition = ({ lat, lng }) => [
 	`${Math.abs(lng).toFixed(4)} ${lng < 0 ? "West" : "East"}`,
 ];
 
+/** "39.13120, -88.55810", which any map app reads. */
+export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
 const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 
 /** "SW" for a bearing of 225 degrees. */

@@ -14,7 +14,13 @@ import { spellOutPosition } from "../../utils/positions";
 
 const HoursRow = ({ location: { hours, dailyHours = [], timeZoneAbbreviation } }) =>
 	dailyHours.length === 0 ? (
-		<ListRow icon="time" tone="neutral" title={hours} subtitle="Hours as listed" />
+		<ListRow
+			icon="time"
+			tone="neutral"
+			title={hours}
+			isTitleUnclipped
+			subtitle="Hours as listed"
+		/>
 	) : (
 		<ListRow icon="time" tone="neutral" title={`Hours (${timeZoneAbbreviation})`}>
 			{dailyHours.map(({ date, periods }, index) => (
@@ -48,6 +54,7 @@ export const LocationFacts = ({ location, onCall, onProblemPress }) => {
 					icon="location"
 					tone="neutral"
 					title={address || spellOutPosition(location).join(", ")}
+					isTitleUnclipped
 					subtitle={town && `Near ${town}`}
 				/>
 				{phone && (
@@ -70,6 +77,7 @@ export const LocationFacts = ({ location, onCall, onProblemPress }) => {
 						icon="construct"
 						tone="neutral"
 						title={truckMakes.map((make) => TRUCK_MAKE_LABELS[make]).join(", ")}
+						isTitleUnclipped
 						subtitle="Makes serviced"
 					/>
 				)}

@@ -32,6 +32,7 @@ import { selectTripDraft, stopInserted } from "../../store/tripDraft";
 import { BUTTON_HEIGHT } from "../../theme/metrics";
 import { computeBoundsAround } from "../../utils/geometry";
 import { LOCATION_TYPES, convertToStop, formatCredits } from "../../utils/locations";
+import { formatCoordinates } from "../../utils/positions";
 import { findInsertionProblem } from "../../utils/stops";
 
 const VIEW_RADIUS_MI = 0.15;
@@ -55,8 +56,8 @@ const createMap = (location) => {
 	};
 };
 
-const describeForSharing = ({ id, name, address, lat, lng }) =>
-	[name, address, `${lat}, ${lng}`, createURL(`/locations/${id}`)]
+const describeForSharing = ({ id, name, address, ...position }) =>
+	[name, address, formatCoordinates(position), createURL(`/locations/${id}`)]
 		.filter(Boolean)
 		.join("\n");
 

@@ -13,6 +13,7 @@ import { useHiddenLocationsQuery } from "../../queries/moderation";
 import { joinDetails } from "../../utils/format";
 import { LOCATION_TYPES } from "../../utils/locations";
 import { listOptions } from "../../utils/options";
+import { formatCoordinates } from "../../utils/positions";
 
 const VIEWS = listOptions({ listed: "Listed", hidden: "Hidden" });
 const EMPTY_STATES = {
@@ -48,7 +49,7 @@ export const ManagedLocationsScreen = ({ navigation }) => {
 				icon={icon}
 				tone={tone}
 				title={location.name}
-				subtitle={joinDetails(label, location.address)}
+				subtitle={joinDetails(label, location.address ?? formatCoordinates(location))}
 				onPress={() => navigation.navigate("LocationEditor", { locationId: location.id })}
 			/>
 		);

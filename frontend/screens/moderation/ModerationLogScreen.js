@@ -38,11 +38,13 @@ const describeTarget = ({ kind, targetType, driverName, targetName }) => {
 
 const renderAction = (action) => {
 	const { verb, icon, tone } = KINDS[action.kind];
+	const isHiddenLocation = action.kind === "remove" && action.targetType === "location";
 	return (
 		<ListRow
 			icon={icon}
 			tone={tone}
-			title={`${verb} ${describeTarget(action)}`}
+			title={`${isHiddenLocation ? "Hid" : verb} ${describeTarget(action)}`}
+			isTitleUnclipped
 			subtitle={joinDetails(
 				action.moderatorName ?? "A former moderator",
 				format(new Date(action.createdAt), "MMM d, yyyy, h:mm a"),

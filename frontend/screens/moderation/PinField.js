@@ -7,6 +7,7 @@ import { MapPin } from "../../components/map/MapPin";
 import { PinPicker } from "../../components/map/PinPicker";
 import { Panel } from "../../components/Panel";
 import { computeBoundsAround } from "../../utils/geometry";
+import { formatCoordinates } from "../../utils/positions";
 
 const PREVIEW_RADIUS_MI = 1;
 
@@ -19,7 +20,7 @@ export const PinField = ({ value, onChange, error }) => {
 				label="Map pin"
 				icon="pin"
 				placeholder="Drop a pin at the truck entrance"
-				text={value && `${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`}
+				text={value && formatCoordinates(value)}
 				error={error}
 				onPress={() => setIsOpen(true)}
 			/>

@@ -33,6 +33,7 @@ const NotificationRow = ({ notification }) => {
 		<ListRow
 			{...GROUP_STYLES[notification.group]}
 			title={notification.title}
+			isTitleUnclipped
 			trailing={null}
 			onPress={() => linkTo(notification.path)}
 		>

@@ -8,7 +8,7 @@ import { useDriverPlace } from "../../hooks/useDriverPlace";
 import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useShareText } from "../../hooks/useShareText";
 import { usePlaceLabel } from "../../queries/weather";
-import { spellOutPosition } from "../../utils/positions";
+import { formatCoordinates, spellOutPosition } from "../../utils/positions";
 
 /** Only the phone's own position is read out: a typed city would send help to its center. */
 export const PositionPanel = () => {
@@ -43,9 +43,10 @@ export const PositionPanel = () => {
 		);
 	}
 
-	const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
 	const sharePosition = () =>
-		shareText(`My truck is at ${coordinates}${town ? `, near ${town}` : ""}.`);
+		shareText(
+			`My truck is at ${formatCoordinates(position)}${town ? `, near ${town}` : ""}.`,
+		);
 
 	return (
 		<Panel>

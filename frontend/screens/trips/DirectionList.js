@@ -31,6 +31,7 @@ export const DirectionList = ({ directions, header, onPress }) => (
 				icon={MANEUVER_ICONS[item.kind]}
 				tone={item.kind === "stop" ? "neutral" : "info"}
 				title={item.instruction}
+				isTitleUnclipped
 				subtitle={joinDetails(
 					formatMile(item.distanceFromOriginMi),
 					item.distanceMi > 0 && `then ${formatMiles(Math.max(0.1, item.distanceMi))}`,

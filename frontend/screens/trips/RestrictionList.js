@@ -11,6 +11,7 @@ export const RestrictionList = ({ restrictions, onPress }) => (
 				icon={RESTRICTION_STYLES[restriction.kind].icon}
 				tone={RESTRICTION_STYLES[restriction.kind].tone}
 				title={restriction.title}
+				isTitleUnclipped
 				subtitle={restriction.roadName ?? "Unnamed road"}
 				onPress={onPress && (() => onPress(restriction))}
 			/>

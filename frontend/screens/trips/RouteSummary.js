@@ -17,6 +17,8 @@ import {
 import { describeTruck } from "../../utils/trucks";
 
 const NOTABLE_DISTANCE_MI = 0.1;
+// Repaving or packed snow can take this much of a posted clearance.
+const MIN_COMFORTABLE_MARGIN_IN = 6;
 
 const listCautions = (route) =>
 	[
@@ -52,6 +54,23 @@ const AvoidedRestrictions = ({
 	) : (
 		<AppText variant="secondary">No mapped restriction forced a detour.</AppText>
 	);
+
+const TightestClearance = ({ clearance, truck, onPress }) => {
+	const marginIn = clearance.limit - truck.heightIn;
+	return (
+		<ListRow
+			icon="arrow-collapse-vertical"
+			tone={marginIn < MIN_COMFORTABLE_MARGIN_IN ? "warning" : "success"}
+			title={`Tightest clearance you pass: ${formatFeetAndInches(clearance.limit)}`}
+			isTitleUnclipped
+			subtitle={joinDetails(
+				clearance.roadName,
+				marginIn > 0 ? `${marginIn} in over your truck` : "no room to spare",
+			)}
+			onPress={onPress}
+		/>
+	);
+};
 
 const RoadReports = ({ posts }) => {
 	const navigation = useNavigation();
@@ -96,14 +115,9 @@ export const RouteSummary = ({ route, posts = [], onRestrictionPress }) => {
 			</AppText>
 			<AvoidedRestrictions route={route} onPress={onRestrictionPress} />
 			{clearance && (
-				<ListRow
-					icon="arrow-collapse-vertical"
-					tone="success"
-					title={`Tightest clearance you pass: ${formatFeetAndInches(clearance.limit)}`}
-					subtitle={joinDetails(
-						clearance.roadName,
-						`${clearance.limit - route.truck.heightIn} in over your truck`,
-					)}
+				<TightestClearance
+					clearance={clearance}
+					truck={route.truck}
 					onPress={() => onRestrictionPress(clearance)}
 				/>
 			)}

@@ -1,7 +1,7 @@
 // The driver's words for the items of an itinerary.
 import { differenceInMinutes } from "date-fns";
 
-import { formatCount, formatDuration, formatNumber } from "../../utils/format";
+import { formatCount, formatDuration, formatMileCount } from "../../utils/format";
 import { formatLocalDate, formatLocalTime } from "../../utils/localTime";
 import { removeNearPrefix } from "../../utils/positions";
 
@@ -27,7 +27,7 @@ const HAZARDS = {
 
 export const isPause = (item) => item.kind in PAUSE_TITLES;
 
-export const formatMile = (miles) => `Mile ${formatNumber(Math.round(miles))}`;
+export const formatMile = (miles) => `Mile ${formatMileCount(miles)}`;
 
 export const getItemStyle = ({ kind, weather }) => {
 	if (!weather) {
@@ -63,9 +63,7 @@ export const listItemDetails = (item) => {
 	if (item.weather) {
 		const { untilMi, gustMph } = item.weather;
 		const stretch =
-			untilMi > item.distanceFromOriginMi
-				? ` to ${formatNumber(Math.round(untilMi))}`
-				: "";
+			untilMi > item.distanceFromOriginMi ? ` to ${formatMileCount(untilMi)}` : "";
 		return [
 			mile + stretch,
 			gustMph ? `gusts to ${gustMph} mph as you pass` : "as you pass",
