@@ -9,6 +9,7 @@ const {
 	setOffline,
 	test,
 } = require("./support/fixtures");
+const { createFriend, dismissBadges } = require("./support/friends");
 const { pickPhotos } = require("./support/photos");
 const { API_URL } = require("./support/settings");
 
@@ -110,6 +111,34 @@ test("another account on the phone neither sees nor sends the first one's queue"
 	await expect(page.getByRole("article").first()).toBeVisible();
 	await expect(page.getByText(text)).toHaveCount(0);
 	expect(await listOwnPosts(second)).toEqual([]);
+});
+
+test("the author deletes a post from its screen", async ({ openApp }) => {
+	const driver = await createDriver();
+	const post = await driver.callApi("POST", "/posts", { text: "Wrong exit, sorry" });
+	await dismissBadges(driver);
+	const page = await openApp({ driver, path: `/posts/${post.id}` });
+
+	await pressButton(page, "Options for this post");
+	await pressButton(page, "Delete");
+	await pressButton(page, "Delete post");
+
+	await expect(findControl(page, "heading", "Feed")).toBeVisible();
+	await expect(findText(page, "Wrong exit, sorry")).toBeHidden();
+});
+
+test("the Friends filter leaves out other drivers' posts", async ({ openApp }) => {
+	const driver = await createDriver();
+	const friend = await createFriend(driver, "Fay Friend");
+	await friend.callApi("POST", "/posts", { text: "Coffee is on at exit 9" });
+	await (await createDriver()).callApi("POST", "/posts", { text: "Tolls went up" });
+	const page = await openApp({ driver });
+	await findText(page, "Tolls went up").waitFor();
+
+	await page.getByRole("tab", { name: "Friends" }).first().click();
+
+	await expect(findText(page, "Tolls went up")).toBeHidden();
+	await expect(findText(page, "Coffee is on at exit 9")).toBeVisible();
 });
 
 test("a draft survives a restart", async ({ openApp }) => {

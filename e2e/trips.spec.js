@@ -150,6 +150,16 @@ test("hours are asked for, never assumed", async ({ openApp }) => {
 	await expect(findText(page, "Enter 0:00 to 11:00.")).toBeVisible();
 });
 
+test("ten hours off refill the day's clocks and not the cycle", async ({ openApp }) => {
+	const page = await openApp({ driver: await createDriver(), path: "/trip" });
+	await pressButton(page, /^Leave now/);
+
+	await pressButton(page, "After 10 h off");
+
+	await expect(findControl(page, "textbox", "Drive")).toHaveValue("11:00");
+	await expect(findControl(page, "textbox", "Cycle")).toHaveValue("");
+});
+
 test("an arrival time can be sent to a friend", async ({ openApp }) => {
 	const driver = await createDriver();
 	const friend = await createFriend(driver, "Rosa Q.");

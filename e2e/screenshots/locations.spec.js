@@ -49,9 +49,10 @@ test("location", async ({ openApp }) => {
 	await captureScreen(page, "location-satellite");
 	await pressButton(page, "Back");
 	await pressButton(page, "Report");
+	await captureScreen(page, "location-report");
 	await fillField(page, "Diesel price", "12.50");
 	await pressButton(page, "Send price");
-	await captureScreen(page, "location-report");
+	await captureScreen(page, "location-report-error");
 	await page.keyboard.press("Escape");
 	await setOffline(page, true);
 	await pressButton(page, "Write a review");

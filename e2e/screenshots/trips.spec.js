@@ -42,7 +42,7 @@ test("route with a day plan", async ({ openApp }) => {
 	await openTab(page, "Plan");
 	await captureScreen(page, "route-no-hours");
 	await pressButton(page, "Set my hours");
-	await pressButton(page, "I’m fully rested");
+	await pressButton(page, "After 34 h off");
 	await captureScreen(page, "route-hours");
 	await pressButton(page, "Save hours");
 	await findText(page, "10-hour rest").waitFor();

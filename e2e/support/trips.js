@@ -17,7 +17,7 @@ const planTrip = async (page, origin, destination) => {
 };
 
 const enterRestedHours = async (page) => {
-	await pressButton(page, "I’m fully rested");
+	await pressButton(page, "After 34 h off");
 	await pressButton(page, "Save hours");
 };
 

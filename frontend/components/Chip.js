@@ -27,7 +27,12 @@ export const Chip = ({
 			label={label}
 			aria-checked={role === "button" ? undefined : isSelected}
 			hitSlop={4}
-			style={[usePanelStyle(), styles.chip, isSelected && selectedStyle]}
+			style={[
+				usePanelStyle(),
+				styles.chip,
+				palette.isDark && { backgroundColor: palette.fieldBackground },
+				isSelected && selectedStyle,
+			]}
 			{...props}
 		>
 			{icon && <Icon name={icon} size={17} color={color} />}

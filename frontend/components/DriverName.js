@@ -10,7 +10,11 @@ import { getBadgeStyle } from "../utils/badges";
 export const DriverName = ({ driver, variant = "itemTitle", hasBadge }) => (
 	<Row gap={6} isWrapping style={styles.row}>
 		<Row gap={4} style={styles.name}>
-			<AppText variant={variant} numberOfLines={1}>
+			<AppText
+				variant={variant}
+				numberOfLines={variant === "screenTitle" ? 3 : 1}
+				style={styles.text}
+			>
 				{driver.displayName}
 			</AppText>
 			{driver.isVerified && (
@@ -32,4 +36,5 @@ export const DriverName = ({ driver, variant = "itemTitle", hasBadge }) => (
 const styles = StyleSheet.create({
 	row: { rowGap: 2 },
 	name: { maxWidth: "100%" },
+	text: { minWidth: 0 },
 });

@@ -4,12 +4,15 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Column, Row } from "./Stacks";
+import { Tag } from "./Tag";
 import { Touchable } from "./Touchable";
+import { useIsNarrow } from "../hooks/useIsNarrow";
 
 /**
  * An icon tile or `leading` element, a title, and a `trailing` element. `trailing` lies outside the
  * pressable area, so it can hold controls. A pressable row without it shows a chevron.
- * The title ends after two lines unless `isTitleUnclipped`.
+ * The title ends after two lines unless `isTitleUnclipped`. `tag` is Tag's props; it stands at the
+ * end, or under the text on a narrow screen.
  */
 export const ListRow = ({
 	icon,
@@ -19,11 +22,13 @@ export const ListRow = ({
 	titleTone,
 	isTitleUnclipped,
 	subtitle,
+	tag,
 	trailing,
 	onPress,
 	children,
 	...props
 }) => {
+	const isNarrow = useIsNarrow();
 	const content = (
 		<>
 			{leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -37,8 +42,10 @@ export const ListRow = ({
 				</AppText>
 				{Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
 				{children}
+				{tag && isNarrow && <Tag {...tag} style={styles.tagBelow} />}
 			</Column>
-			{onPress && trailing === undefined && (
+			{tag && !isNarrow && <Tag {...tag} style={styles.tagBeside} />}
+			{onPress && !tag && trailing === undefined && (
 				<Icon name="chevron-forward" size={20} tone="neutral" />
 			)}
 		</>
@@ -66,4 +73,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: 12,
 	},
+	tagBeside: { flexShrink: 0 },
+	tagBelow: { alignSelf: "flex-start", marginTop: 3 },
 });

@@ -4,8 +4,7 @@ import { BackButton } from "./BackButton";
 import { SearchField } from "./fields/SearchField";
 import { FullScreenModal } from "./FullScreenModal";
 import { LocationRow } from "./LocationRow";
-import { PagedList } from "./PagedList";
-import { Divider } from "./Panel";
+import { PagedPanelList } from "./PagedPanelList";
 import { HeaderBar, Screen } from "./Screen";
 import { SectionLabel } from "./SectionLabel";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
@@ -33,19 +32,22 @@ const LocationSearch = ({ title, filters, onSelect, onClose }) => {
 	);
 	return (
 		<Screen header={header} isScrollable={false}>
-			<PagedList
+			<PagedPanelList
 				query={locationsQuery}
 				header={<SectionLabel label={title} />}
-				placeholder={{ shape: "row", count: 6 }}
+
 				offlineMessage="Searching the directory needs signal."
 				empty={{
 					icon: "search",
 					title: "No place found",
 					message: "Try the chain’s name, or the town that it’s in.",
 				}}
-				ItemSeparatorComponent={Divider}
-				renderItem={({ item }) => (
-					<LocationRow location={item} origin={place} onPress={() => onSelect(item)} />
+				renderRow={(location) => (
+					<LocationRow
+						location={location}
+						origin={place}
+						onPress={() => onSelect(location)}
+					/>
 				)}
 			/>
 		</Screen>

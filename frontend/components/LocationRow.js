@@ -76,7 +76,7 @@ export const LocationRow = ({
 	trailing,
 	onPress,
 }) => {
-	const hasTile = !(useIsNarrow() && trailing);
+	const hasTile = !useIsNarrow();
 	const now = useCurrentTime();
 	const type = LOCATION_TYPES[location.type];
 	const status = getLiveStatus(location, now);

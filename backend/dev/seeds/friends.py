@@ -8,8 +8,10 @@ from PIL import Image, ImageDraw, ImageFont
 from dev.seeds.accounts import create_driver, get_test_driver, list_sample_drivers
 from haulpost.extensions import db
 from haulpost.models.accounts import VerificationState
+from haulpost.models.badges import BadgeCounter
 from haulpost.models.friends import Friendship, FriendshipStatus
 from haulpost.models.nearby import NearbyPosition
+from haulpost.services.badges import record_progress
 from haulpost.services.verifications import submit_verification
 from haulpost.utils.clock import get_current_time
 from haulpost.utils.geography import Position
@@ -42,6 +44,7 @@ def seed_once() -> None:
         db.session.add(
             Friendship(requester_id=requester.id, addressee_id=addressee.id, status=status)
         )
+    record_progress(driver.id, BadgeCounter.FRIENDS, len(FRIEND_INDEXES))
     for index, (name, state) in enumerate(APPLICANTS):
         applicant = create_driver(
             f"applicant{index}@haulpost.test",

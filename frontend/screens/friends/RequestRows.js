@@ -3,10 +3,13 @@ import { DriverRow } from "../../components/DriverRow";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stacks";
 import { useFriendshipActions } from "../../hooks/useFriendshipActions";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { STATE_NAMES } from "../../utils/states";
 
 export const IncomingRequestRow = ({ driver }) => {
 	const { acceptRequest, declineRequest, isPending } = useFriendshipActions(driver);
+	const acceptLabel = `Accept ${driver.displayName}`;
+	const acceptProps = { disabled: isPending, onPress: acceptRequest };
 	const buttons = (
 		<Row gap={8}>
 			<IconButton
@@ -15,13 +18,21 @@ export const IncomingRequestRow = ({ driver }) => {
 				disabled={isPending}
 				onPress={declineRequest}
 			/>
-			<Button
-				isCompact
-				label="Accept"
-				accessibilityLabel={`Accept ${driver.displayName}`}
-				disabled={isPending}
-				onPress={acceptRequest}
-			/>
+			{useIsNarrow() ? (
+				<IconButton
+					variant="primary"
+					icon="checkmark"
+					label={acceptLabel}
+					{...acceptProps}
+				/>
+			) : (
+				<Button
+					isCompact
+					label="Accept"
+					accessibilityLabel={acceptLabel}
+					{...acceptProps}
+				/>
+			)}
 		</Row>
 	);
 	return (

@@ -57,7 +57,7 @@ const PrivacyNotice = () => (
 	/>
 );
 
-const LicenseForm = ({ rejectionReason }) => {
+const LicenseForm = ({ isRejected, rejectionReason }) => {
 	const { photos } = useAdapters();
 	const backgroundColor = usePalette().tones.info.background;
 	const offerPush = usePushOffer();
@@ -117,7 +117,7 @@ const LicenseForm = ({ rejectionReason }) => {
 
 	return (
 		<Screen title={TITLE} footer={footer}>
-			{Boolean(rejectionReason) && (
+			{isRejected && (
 				<Notice tone="error" message={`We need another photo. ${rejectionReason}`} />
 			)}
 			<Panel>
@@ -152,7 +152,12 @@ export const VerificationScreen = ({ navigation }) => {
 	const latest = useLatestVerificationQuery().data;
 
 	if (state === "none" || state === "rejected") {
-		return <LicenseForm rejectionReason={state === "rejected" && latest?.reason} />;
+		return (
+			<LicenseForm
+				isRejected={state === "rejected"}
+				rejectionReason={latest?.reason ?? ""}
+			/>
+		);
 	}
 	if (state === "pending") {
 		const sentText = latest ? `You sent it ${formatAge(latest.submittedAt)}. ` : "";

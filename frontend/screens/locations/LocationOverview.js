@@ -33,23 +33,23 @@ const Heading = ({ location }) => {
 				{name}
 			</AppText>
 			<Row gap={5} isWrapping>
-				{reviewCount > 0 && (
-					<>
-						<Icon name="star" size={15} color={palette.star} />
-						<AppText variant="control">{location.ratingAvg.toFixed(1)}</AppText>
-					</>
-				)}
 				<AppText variant="secondary">
+					{reviewCount > 0 && (
+						<AppText variant="control">
+							<Icon name="star" size={15} color={palette.star} />{" "}
+							{location.ratingAvg.toFixed(1)}{" "}
+						</AppText>
+					)}
 					{joinDetails(
 						reviewCount > 0 && `(${formatNumber(reviewCount)})`,
 						brand && !name.includes(brand) && brand,
 						LOCATION_TYPES[location.type].label,
 						position && formatMiles(computeDistanceMi(position, location)),
 					)}
-				</AppText>
-				<AppText variant="secondary">·</AppText>
-				<AppText variant="control" tone={openState.tone}>
-					{openState.text}
+					{" · "}
+					<AppText variant="control" tone={openState.tone}>
+						{openState.text}
+					</AppText>
 				</AppText>
 				{location.isSample && <Tag label="Sample" icon="flask" tone="warning" />}
 			</Row>

@@ -11,7 +11,6 @@ import { Notice } from "../../components/Notice";
 import { Panel, PanelList } from "../../components/Panel";
 import { SectionLabel } from "../../components/SectionLabel";
 import { Row } from "../../components/Stacks";
-import { Tag } from "../../components/Tag";
 import { useOpenChat } from "../../hooks/useOpenChat";
 import { useRouteTo } from "../../hooks/useRouteTo";
 import { useAccount } from "../../queries/accounts";
@@ -98,7 +97,7 @@ export const MeetupDetails = ({ meetup }) => {
 						subtitle={
 							driver.id === meetup.hostId ? "Host" : `Invited ${formatAge(invitedAt)}`
 						}
-						trailing={<Tag {...ATTENDANCE_TAGS[response]} />}
+						tag={ATTENDANCE_TAGS[response]}
 					/>
 				))}
 			</PanelList>

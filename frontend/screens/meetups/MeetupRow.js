@@ -3,10 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { ListRow } from "../../components/ListRow";
-import { Row } from "../../components/Stacks";
-import { Tag } from "../../components/Tag";
 import { usePalette } from "../../context/PaletteContext";
-import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useAccount } from "../../queries/accounts";
 import { RADII } from "../../theme/metrics";
 import { joinDetails } from "../../utils/format";
@@ -39,8 +36,6 @@ const getTag = ({ cancelled, hostId, ownResponse }, accountId) => {
 export const MeetupRow = ({ meetup, isPast }) => {
 	const navigation = useNavigation();
 	const tag = getTag(meetup, useAccount().id);
-	const isNarrow = useIsNarrow();
-	const tagElement = (!isPast || meetup.cancelled) && <Tag {...tag} style={styles.tag} />;
 	const isActive = !isPast && !meetup.cancelled;
 	const ownTime = isActive && formatOwnTime(meetup);
 	return (
@@ -53,11 +48,10 @@ export const MeetupRow = ({ meetup, isPast }) => {
 				formatVenueTime(meetup),
 				isActive && `${meetup.goingCount} going`,
 			)}
-			trailing={tagElement && !isNarrow ? tagElement : undefined}
+			tag={(!isPast || meetup.cancelled) && tag}
 			onPress={() => navigation.navigate("Meetup", { meetupId: meetup.id })}
 		>
 			{ownTime && <AppText variant="secondary">{ownTime}</AppText>}
-			{tagElement && isNarrow && <Row style={styles.tagLine}>{tagElement}</Row>}
 		</ListRow>
 	);
 };
@@ -70,6 +64,4 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 	},
-	tag: { flexShrink: 0 },
-	tagLine: { marginTop: 3 },
 });

@@ -6,12 +6,14 @@ import { EntryAvatar, getEntryName } from "./RankedDriver";
 import { AppText } from "../../components/AppText";
 import { Chip } from "../../components/Chip";
 import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
 import { ListRow } from "../../components/ListRow";
 import { PanelList } from "../../components/Panel";
 import { ProgressBar } from "../../components/ProgressBar";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stacks";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useAccount } from "../../queries/accounts";
 import { useLeaderboardQuery } from "../../queries/points";
 import { formatCount, formatNumber } from "../../utils/format";
@@ -22,9 +24,9 @@ const PODIUM_SIZE = 3;
 const describeTimeLeft = (resetsAt) => {
 	const hours = differenceInHours(new Date(resetsAt), new Date());
 	if (hours < 1) {
-		return "under an hour left";
+		return "under 1 h left";
 	}
-	return `${hours < 48 ? formatCount(hours, "hour") : formatCount(Math.floor(hours / 24), "day")} left`;
+	return `${hours < 48 ? `${hours} h` : formatCount(Math.floor(hours / 24), "day")} left`;
 };
 
 const RankRow = ({ entry, ...props }) => (
@@ -50,6 +52,7 @@ const RankRow = ({ entry, ...props }) => (
 
 export const LeaderboardScreen = ({ navigation }) => {
 	const account = useAccount();
+	const BadgesButton = useIsNarrow() ? IconButton : Chip;
 	const leaderboardQuery = useLeaderboardQuery();
 	const standing = leaderboardQuery.data?.me;
 	const openDriver = ({ user }) =>
@@ -79,10 +82,10 @@ export const LeaderboardScreen = ({ navigation }) => {
 		<Screen
 			title="Leaderboard"
 			headerActions={
-				<Chip
+				<BadgesButton
+					icon="ribbon-outline"
 					role="button"
 					label="Badges"
-					icon="ribbon-outline"
 					onPress={() => navigation.navigate("Badges")}
 				/>
 			}

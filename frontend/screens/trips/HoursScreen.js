@@ -34,6 +34,11 @@ const CLOCK_ROWS = [
 	["drivingMin", "shiftMin"],
 	["breakMin", "cycleMin"],
 ];
+// Only a restart gives the cycle's hours back.
+const RESTS = [
+	{ label: "After 10 h off", clockNames: ["drivingMin", "shiftMin", "breakMin"] },
+	{ label: "After 34 h off", clockNames: Object.keys(CLOCKS) },
+];
 const CYCLE_OPTIONS = [
 	{ value: 70, label: "70 h in 8 days" },
 	{ value: 60, label: "60 h in 7 days" },
@@ -103,12 +108,14 @@ export const HoursScreen = ({ navigation, route: { params } }) => {
 	const isLocked = !useIsOnline() && Boolean(previous);
 	const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-	const fillRestedClocks = () =>
-		form.setValue(
-			"clocks",
-			mapClocks((name) => formatClock(getLimitHours(name, cycleHours) * 60)),
-			{ shouldDirty: true, shouldValidate: true },
+	const fillClocks = (names) =>
+		names.forEach((name) =>
+			form.setValue(`clocks.${name}`, formatClock(getLimitHours(name, cycleHours) * 60), {
+				shouldDirty: true,
+				shouldValidate: true,
+			}),
 		);
+
 	const submitForm = form.handleSubmit((values) => {
 		const schedule = {
 			clocks: mapClocks((name) => parseClock(values.clocks[name])),
@@ -144,12 +151,18 @@ export const HoursScreen = ({ navigation, route: { params } }) => {
 			)}
 			<Panel>
 				<AppText tone="neutral">What your ELD will show as left when you leave.</AppText>
-				<Button
-					label="I’m fully rested"
-					icon="moon"
-					variant="secondary"
-					onPress={fillRestedClocks}
-				/>
+				<Row style={styles.rests}>
+					{RESTS.map(({ label, clockNames }) => (
+						<Button
+							key={label}
+							isCompact
+							isFlexible
+							label={label}
+							variant="secondary"
+							onPress={() => fillClocks(clockNames)}
+						/>
+					))}
+				</Row>
 				{CLOCK_ROWS.map((names) => (
 					<Row key={names[0]} style={styles.fields}>
 						{names.map((name) => (
@@ -215,4 +228,5 @@ export const HoursScreen = ({ navigation, route: { params } }) => {
 
 const styles = StyleSheet.create({
 	fields: { alignItems: "flex-start" },
+	rests: { alignItems: "stretch" },
 });

@@ -10,6 +10,8 @@ const PAUSE_TITLES = {
 	rest: "10-hour rest",
 	restart: "34-hour restart",
 };
+const OFF_DUTY_KINDS = ["rest", "restart"];
+
 const ITEM_STYLES = {
 	departure: { icon: "navigate", tone: "info" },
 	stop: { icon: "location", tone: "neutral" },
@@ -74,6 +76,8 @@ export const listItemDetails = (item) => {
 			mile,
 			item.label,
 			item.spareMin > 0 && `${formatDuration(item.spareMin)} to spare`,
+			OFF_DUTY_KINDS.includes(item.kind) &&
+				`out ${formatLocalDate(item.departAt, "EEE")} ${formatLocalTime(item.departAt)}`,
 		];
 	}
 	const work = `${formatDuration(minutes)} on duty, out at ${formatLocalTime(item.departAt)}`;

@@ -112,7 +112,7 @@ export const DailyRows = ({ days }) => (
 
 const styles = StyleSheet.create({
 	row: { minHeight: 48, paddingVertical: 6 },
-	stacked: { flexDirection: "column" },
+	stacked: { flexDirection: "column", alignItems: "flex-start" },
 	title: { width: 60, flexShrink: 0 },
 	temperature: { minWidth: 44, alignItems: "flex-end" },
 });
