@@ -64,10 +64,16 @@ const syncThread = async (queryClient, conversationId) => {
 	if (missedMessages && getThread()?.synced) {
 		return addMissedMessages(getThread(), missedMessages);
 	}
-	return createThread(await fetchMessages(conversationId), getThread());
+	// Only messages that arrive during the request can be newer than the page. Any other message
+	// that the page lacks belongs to a driver who is no longer visible.
+	const knownIds = new Set(getThread()?.messages.map(({ id }) => id));
+	const page = await fetchMessages(conversationId);
+	return createThread(page, {
+		messages: getThread()?.messages.filter(({ id }) => !knownIds.has(id)),
+	});
 };
 
-/** `data` is a thread of utils/threads.js. It catches up on mount, foreground and reconnection. */
+/** `data` is a thread of utils/threads.js. It reloads on mount, and catches up on foreground and reconnection. */
 export const useThreadQuery = (conversationId) => {
 	const queryClient = useQueryClient();
 	useEffect(

@@ -50,7 +50,12 @@ export const addOlderPage = (thread, page) => ({
 
 export const isSyncedThrough = (thread, sequence) => thread?.synced?.sequence >= sequence;
 
-export const trimThread = (thread, maxCount) =>
-	thread.messages.length > maxCount
-		? { messages: thread.messages.slice(-maxCount), olderCursor: null, synced: null }
-		: thread;
+/**
+ * For a closed conversation. Its next opening reloads the latest page, since a catch-up would
+ * keep the messages of a driver who has since blocked this one or deleted the account.
+ */
+export const trimThread = (thread, maxCount) => ({
+	messages: thread.messages.slice(-maxCount),
+	olderCursor: null,
+	synced: null,
+});

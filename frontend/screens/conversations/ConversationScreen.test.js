@@ -83,6 +83,21 @@ test("a message seen just before leaving is marked as read", async () => {
 	);
 });
 
+test("a message that the API no longer shows is gone when the chat is reopened", async () => {
+	const messages = await openConversation();
+	await act(async () => serverSocket.emit("message.new", createMessage(2)));
+	await screen.findByText("Mile 2");
+	fireEvent.press(screen.getByRole("button", { name: "Back" }));
+	await act(() => jest.advanceTimersByTimeAsync(1_000));
+	screen.unmount();
+	messages[0].body = "Reloaded";
+
+	await renderApp({ path: "chats/chat-1" });
+
+	await screen.findByText("Reloaded");
+	expect(screen.queryByText("Mile 2")).toBeNull();
+});
+
 test("an unacknowledged message is repeated over HTTP with the same client id", async () => {
 	await openConversation();
 	serverSocket.handleEvent.mockImplementation((name) =>
