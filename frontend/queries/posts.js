@@ -56,19 +56,34 @@ const getLikeChanges = (isLiked) => (post) => ({
 	likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked),
 });
 
-/** Shows the like at once, and takes it back when the request fails. */
+/** Shows the like at once. After the last of several quick taps, it shows what the API accepted. */
 export const useLikeMutation = (postId, onError) => {
 	const queryClient = useQueryClient();
 	const path = `/posts/${postId}/like`;
+	// A recycled list row gets another postId, and the new key detaches a request under way.
+	const mutationKey = ["like", postId];
+	const listPendingTaps = () =>
+		queryClient.getMutationCache().findAll({ mutationKey, status: "pending" });
+	const showLike = (isLiked) =>
+		updateCachedPost(queryClient, postId, getLikeChanges(isLiked));
+
 	return useMutation({
-		// A recycled list row gets another postId, and the new key detaches a request under way.
-		mutationKey: ["like", postId],
+		mutationKey,
 		// Quick taps on one post reach the API in order.
 		scope: { id: `like-${postId}` },
 		mutationFn: (isLiked) => (isLiked ? httpClient.put(path) : httpClient.delete(path)),
-		onMutate: (isLiked) => updateCachedPost(queryClient, postId, getLikeChanges(isLiked)),
-		onError: (error, isLiked) => {
-			updateCachedPost(queryClient, postId, getLikeChanges(!isLiked));
+		// Overlapping taps share one context, which holds the last accepted state.
+		onMutate: (isLiked) => {
+			showLike(isLiked);
+			return listPendingTaps()[0].state.context ?? { isLiked: !isLiked };
+		},
+		onSuccess: (_, isLiked, accepted) => {
+			accepted.isLiked = isLiked;
+		},
+		onError: (error, _, accepted) => {
+			if (listPendingTaps().length === 1) {
+				showLike(accepted.isLiked);
+			}
 			onError(error);
 		},
 	});

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { PostTags } from "./PostTags";
 import { createFakeAdapters } from "../../test/fakeAdapters";
@@ -38,6 +38,24 @@ test("a refused like is taken back", async () => {
 
 	await screen.findByText("This is no longer available.");
 	expect(await screen.findByLabelText("Like, 3 likes")).toBeVisible();
+});
+
+test("a like and an unlike that both fail leave the post unliked", async () => {
+	let failLike;
+	api
+		.onPut("/posts/first/like")
+		.reply(() => new Promise((resolve) => (failLike = () => resolve([503]))));
+	api.onDelete("/posts/first/like").reply(404, createErrorBody("not_found"));
+	await renderFeed();
+	fireEvent.press(screen.getByLabelText("Like, 3 likes"));
+	fireEvent.press(await screen.findByLabelText("Unlike, 4 likes"));
+	await screen.findByLabelText("Like, 3 likes");
+
+	failLike();
+
+	await screen.findByText("This is no longer available.");
+	await act(() => jest.advanceTimersByTimeAsync(100));
+	expect(screen.getByLabelText("Like, 3 likes")).toBeVisible();
 });
 
 test("a like renders only its own row again", async () => {
