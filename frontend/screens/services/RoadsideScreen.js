@@ -1,5 +1,4 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { PositionPanel } from "./PositionPanel";
 import { PROVIDER_FILTERS } from "./providerFilters";
@@ -12,9 +11,10 @@ import { ProviderPanel } from "../../components/ProviderPanel";
 import { Screen } from "../../components/Screen";
 import { useCallPhone } from "../../hooks/useCallPhone";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
-import { queryKeys } from "../../queries/queryKeys";
+import { usePositionRefresh } from "../../hooks/usePositionRefresh";
 import { useNearestLocationsQuery } from "../../queries/roadside";
 
+// A minute-old position is a mile off for a truck that has just stopped.
 const POSITION_INTERVAL_MS = 20_000;
 
 const renderProvider = ({ item }) => <ProviderPanel provider={item} hasTypeTag />;
@@ -67,17 +67,8 @@ const ProviderList = ({ place }) => {
 };
 
 export const RoadsideScreen = () => {
-	const queryClient = useQueryClient();
 	const { place } = useDriverPlace();
-
-	useEffect(() => {
-		// A minute-old position is a mile off for a truck that has just stopped.
-		const refreshPosition = () =>
-			queryClient.invalidateQueries({ queryKey: queryKeys.position.all });
-		refreshPosition();
-		const timer = setInterval(refreshPosition, POSITION_INTERVAL_MS);
-		return () => clearInterval(timer);
-	}, [queryClient]);
+	usePositionRefresh(POSITION_INTERVAL_MS);
 
 	return (
 		<Screen title="Roadside Assistance" isScrollable={!place}>

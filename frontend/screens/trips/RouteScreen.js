@@ -33,6 +33,7 @@ import { Screen } from "../../components/Screen";
 import { usePalette } from "../../context/PaletteContext";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
+import { usePositionRefresh } from "../../hooks/usePositionRefresh";
 import { useCorridorQuery, useItineraryQuery, useRouteQuery } from "../../queries/trips";
 import { selectTripDraft } from "../../store/tripDraft";
 import { RADII } from "../../theme/metrics";
@@ -40,6 +41,8 @@ import { computeBounds, computeBoundsAround, decodeGeometry } from "../../utils/
 import { removeNearPrefix } from "../../utils/positions";
 
 const FOCUS_RADIUS_MI = 1;
+// Keeps the miles ahead within about a mile at highway speed.
+const POSITION_INTERVAL_MS = 60_000;
 const LAYERS = ["parking", "fuel", "scales", "stops"];
 
 /** "Chicago" for "Near Chicago, IL". */
@@ -76,6 +79,7 @@ const RouteView = ({ navigation, route }) => {
 	const now = useCurrentTime();
 	const sheetRef = useRef(null);
 	const { position } = useDriverPlace();
+	usePositionRefresh(POSITION_INTERVAL_MS);
 	const { routeSchedules } = useSelector(selectTripDraft);
 	const schedule = routeSchedules.find(({ routeId }) => routeId === route.id)?.schedule;
 	// Both load with the route, whichever tab is open, so that they are there without signal.
