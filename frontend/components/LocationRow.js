@@ -7,6 +7,7 @@ import { Tag } from "./Tag";
 import { Touchable } from "./Touchable";
 import { useCurrentTime } from "../hooks/useCurrentTime";
 import { useIsNarrow } from "../hooks/useIsNarrow";
+import { useOpenState } from "../hooks/useOpenState";
 import { formatAge, formatCount, formatMiles, joinDetails } from "../utils/format";
 import {
 	LOCATION_TYPES,
@@ -33,9 +34,9 @@ const createScaleTag = (location, { status, observedAt }, now) => ({
 	tone: SCALE_STATUSES[status].tone,
 });
 
-const listTags = (location, { parking, fuel, scale }, { isFuelList, now }) => {
+const listTags = (location, { parking, fuel, scale }, { isFuelList, openState, now }) => {
 	const hasParking = PARKING_TYPES.includes(location.type) && !isFuelList;
-	const showsHours = !scale && location.openState !== "unknown";
+	const showsHours = !scale && openState !== "unknown";
 	return [
 		isFuelList && !fuel && { label: "No price reported" },
 		parking ? createParkingTag(parking, now) : hasParking && { label: "Parking unknown" },
@@ -48,10 +49,9 @@ const listTags = (location, { parking, fuel, scale }, { isFuelList, now }) => {
 		!scale &&
 			!showsHours &&
 			REPORTED_TYPES.includes(location.type) && { label: "Status unknown" },
+		showsHours && openState === "closed" && { label: "Closed now", tone: "error" },
 		showsHours &&
-			location.openState === "closed" && { label: "Closed now", tone: "error" },
-		showsHours &&
-			location.openState === "open" &&
+			openState === "open" &&
 			!hasParking && { label: "Open now", tone: "success" },
 		fuel?.isStale && { label: "Stale price" },
 		location.amenities.includes("apu_service") && { label: "APU service" },
@@ -78,6 +78,7 @@ export const LocationRow = ({
 }) => {
 	const hasTile = !useIsNarrow();
 	const now = useCurrentTime();
+	const openState = useOpenState(location);
 	const type = LOCATION_TYPES[location.type];
 	const status = getLiveStatus(location, now);
 	const { fuel } = status;
@@ -119,7 +120,7 @@ export const LocationRow = ({
 						</AppText>
 					)}
 					<Row gap={6} isWrapping>
-						{listTags(location, status, { isFuelList, now }).map((tag) => (
+						{listTags(location, status, { isFuelList, openState, now }).map((tag) => (
 							<Tag key={tag.label} {...tag} />
 						))}
 					</Row>

@@ -7,6 +7,7 @@ import { Panel } from "./Panel";
 import { Row } from "./Stacks";
 import { Tag } from "./Tag";
 import { useCallPhone } from "../hooks/useCallPhone";
+import { useOpenState } from "../hooks/useOpenState";
 import { formatMiles, formatPhone, joinDetails } from "../utils/format";
 import { LOCATION_TYPES } from "../utils/locations";
 
@@ -20,6 +21,7 @@ const OPEN_STATE_TAGS = {
 export const ProviderPanel = ({ provider, hasTypeTag, children }) => {
 	const navigation = useNavigation();
 	const callPhone = useCallPhone();
+	const openState = useOpenState(provider);
 	const { label, icon, tone } = LOCATION_TYPES[provider.type];
 
 	return (
@@ -36,7 +38,7 @@ export const ProviderPanel = ({ provider, hasTypeTag, children }) => {
 			>
 				<Row isWrapping gap={6} style={styles.tags}>
 					{hasTypeTag && <Tag label={label} />}
-					<Tag {...OPEN_STATE_TAGS[provider.openState]} />
+					<Tag {...OPEN_STATE_TAGS[openState]} />
 					{provider.reviewCount > 0 && (
 						<Tag
 							icon="star"
