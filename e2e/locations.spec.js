@@ -80,6 +80,23 @@ test("acceptance check 10: offline queue", async ({ openApp }) => {
 	expect(items.map(({ text }) => text)).toEqual(["Plowed and level"]);
 });
 
+test("a viewed location opens from the directory after a restart without signal", async ({
+	openApp,
+}) => {
+	const page = await openLocation(
+		openApp,
+		await createRemoteLocation("Caribou Plaza", -162),
+	);
+	await findText(page, "No reviews yet").waitFor();
+	await setOffline(page, true);
+
+	await page.goto("/directory");
+	await findText(page, "Places you opened before").waitFor();
+	await pressButton(page, /^Caribou Plaza.*Truck stop/);
+
+	await expect(findControl(page, "button", "Add to route")).toBeVisible();
+});
+
 test("acceptance check 11: review limit", async ({ openApp }) => {
 	const page = await openLocation(
 		openApp,

@@ -71,6 +71,14 @@ export const useLocationQuery = (locationId) => {
 	});
 };
 
+/** The locations whose detail is on the phone. */
+export const listViewedLocations = (queryClient) =>
+	queryClient
+		.getQueryCache()
+		.findAll({ queryKey: queryKeys.locations.part("detail") })
+		.filter(({ state }) => state.data && state.error?.status !== 404)
+		.map(({ state }) => state.data);
+
 const listReviews = ({ pages }) => [
 	...(pages[0].ownReview ? [{ ...pages[0].ownReview, isOwn: true }] : []),
 	...pages.flatMap((page) => page.items),

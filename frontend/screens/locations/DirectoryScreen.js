@@ -6,6 +6,7 @@ import { DirectoryHeading } from "./DirectoryHeading";
 import { FilterModal } from "./FilterModal";
 import { NO_FILTERS, countFilters } from "./filters";
 import { useDirectoryMap } from "./useDirectoryMap";
+import { useViewedLocations } from "./useViewedLocations";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { SearchField } from "../../components/fields/SearchField";
@@ -18,6 +19,7 @@ import {
 	MapScreen,
 } from "../../components/map/MapScreen";
 import { SheetList } from "../../components/map/SheetList";
+import { Notice } from "../../components/Notice";
 import { Divider } from "../../components/Panel";
 import { PlacePicker } from "../../components/PlacePicker";
 import { PlacePrompt } from "../../components/PlacePrompt";
@@ -76,13 +78,17 @@ const Directory = ({ navigation, preset, place }) => {
 	// A name is searched everywhere, and an area's radius limits only a sorted list.
 	const listSort = search.q ? "distance" : sort;
 	const radiusMi = listSort === "distance" ? null : center.radiusMi;
-	const query = useLocationsQuery({
+	const searchQuery = useLocationsQuery({
 		...search,
 		sort: listSort,
 		lat: center.lat,
 		lng: center.lng,
 		radiusMi,
 	});
+	const viewedLocations = useViewedLocations(center, search.q);
+	const showsViewed =
+		searchQuery.isPaused && !searchQuery.data && viewedLocations.length > 0;
+	const query = showsViewed ? { data: viewedLocations } : searchQuery;
 
 	const openLocation = ({ id }) => navigation.navigate("Location", { locationId: id });
 	const { map, searchVisibleArea, releaseView } = useDirectoryMap({
@@ -164,7 +170,7 @@ const Directory = ({ navigation, preset, place }) => {
 								center={center}
 								sort={listSort}
 								isExpanded={isExpanded}
-								onSortChange={search.q ? null : setSort}
+								onSortChange={search.q || showsViewed ? null : setSort}
 								onCenterPress={() => setOpenModal("center")}
 								onExpandPress={() =>
 									sheetRef.current.snapToIndex(
@@ -172,6 +178,13 @@ const Directory = ({ navigation, preset, place }) => {
 									)
 								}
 							/>
+							{showsViewed && (
+								<Notice
+									tone="neutral"
+									icon="time"
+									message="Places you opened before. Filters need signal."
+								/>
+							)}
 							<CitySuggestion text={search.q} onSelect={chooseCenter} />
 						</>
 					}
