@@ -36,7 +36,13 @@ module.exports = defineConfig({
 		launchOptions,
 	},
 	projects: [
-		{ name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
+		{ name: "e2e", testDir: "e2e", testIgnore: ["benchmarks/**", "screenshots/**"] },
+		{
+			name: "benchmark",
+			testDir: "e2e/benchmarks",
+			fullyParallel: false,
+			timeout: 600_000,
+		},
 		createScreenshotProject("light"),
 		createScreenshotProject("dark"),
 	],
