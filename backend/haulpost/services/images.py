@@ -25,7 +25,7 @@ class EncodedImage:
 def encode_image(content: bytes) -> EncodedImage:
     image = _decode_upright(content)
     full, (width, height) = _encode_jpeg(image), image.size
-    image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+    image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX), reducing_gap=1)
     return EncodedImage(full, _encode_jpeg(image), width, height)
 
 
@@ -38,7 +38,8 @@ def _decode_upright(content: bytes) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise too_large_error
         source.draft(None, (FULL_EDGE_PX, FULL_EDGE_PX))
-        image = ImageOps.exif_transpose(source).convert("RGBA")
+        ImageOps.exif_transpose(source, in_place=True)
+        image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, ValueError, SyntaxError) as error:  # Pillow raises all three for bad data.
@@ -47,7 +48,7 @@ def _decode_upright(content: bytes) -> Image.Image:
     image.thumbnail((FULL_EDGE_PX, FULL_EDGE_PX))
     # A new image has none of the source's comments, profiles or tags.
     opaque_image = Image.new("RGB", image.size, "white")
-    opaque_image.paste(image, mask=image)
+    opaque_image.paste(image, mask=image if image.mode == "RGBA" else None)
     return opaque_image
 
 

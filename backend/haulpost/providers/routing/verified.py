@@ -10,7 +10,7 @@ import structlog
 from sqlalchemy import select
 
 from haulpost.errors import UnavailableError
-from haulpost.extensions import db
+from haulpost.extensions import db, release_connection
 from haulpost.models.roads import RoadNetwork
 from haulpost.providers.routing import NoRoute, PlannedRoute, RoutingResult, UnreachableStop
 from haulpost.providers.routing.compliance import ComplianceReport, ExceededLimit, check_compliance
@@ -90,6 +90,7 @@ class VerifiedRoutingProvider:
         excluded_positions: list[Position] = []
         report = ComplianceReport()
         for _ in range(MAX_ATTEMPT_COUNT):
+            release_connection()
             legs = self._client.request_route(request, excluded_positions)
             if legs is None:
                 break
