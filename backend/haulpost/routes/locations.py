@@ -18,7 +18,7 @@ from haulpost.schemas.locations import (
 )
 from haulpost.schemas.reports import ContentReportRequest, ContentReportResponse
 from haulpost.schemas.reviews import ReviewPage, ReviewRequest, SavedReviewResponse
-from haulpost.services.locations import clusters, detail, reporting, reviews, search
+from haulpost.services.locations import brands, clusters, detail, reporting, reviews, search
 
 blueprint = APIBlueprint("locations", __name__, url_prefix="/locations")
 
@@ -41,7 +41,7 @@ def list_location_markers(query_data: LocationMapQuery) -> LocationMapResponse:
 @blueprint.get("/brands")
 @blueprint.output(BrandPage)
 def list_brands() -> BrandPage:
-    return search.list_brands()
+    return brands.list_brands()
 
 
 @blueprint.get("/<uuid:location_id>")

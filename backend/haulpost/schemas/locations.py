@@ -68,7 +68,7 @@ class OptionalPositionQuery(RequestModel):
 
 
 class LocationSearchQuery(LocationFilters, OptionalPositionQuery, PageQuery):
-    """Nearest first with lat and lng. Without them: by name, or with q, from mid-country out."""
+    """Nearest first with lat and lng. Without them: by name, or if filtered, from mid-country."""
 
     sort: LocationSort = LocationSort.DISTANCE
     radius_mi: Annotated[

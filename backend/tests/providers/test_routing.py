@@ -5,8 +5,10 @@ import pytest
 
 from dev.ports import find_free_port
 from haulpost.errors import UnavailableError
+from haulpost.extensions import db
 from haulpost.providers.routing.valhalla import BASELINE_COSTING, ValhallaClient
 from haulpost.providers.routing.verified import VerifiedRoutingProvider
+from tests.providers.raw_roads import TRUCK
 from tests.providers.routing_scenarios import get_position, get_trip_ends, write_scenarios
 from tests.support.clients import list_error_fields
 from tests.support.routing import post_route, serve_extract
@@ -172,6 +174,20 @@ def test_failed_baseline_does_not_fail_the_plan(plan, monkeypatch):
     monkeypatch.setattr(ValhallaClient, "request_route", fail_for_baseline)
 
     assert takes_detour(plan(get_trip_ends("no_trucks")), "no_trucks")
+
+
+def test_no_database_connection_waits_for_the_engine(app_context, provider, monkeypatch):
+    pool, connection_counts = db.engine.pool, []
+
+    def count_connections(client, request, excluded_positions=None):
+        if excluded_positions is not None:
+            connection_counts.append(pool.checkedout())
+
+    monkeypatch.setattr(ValhallaClient, "request_route", count_connections)
+
+    provider.route(TRUCK, get_trip_ends("height_162"))
+
+    assert connection_counts == [0]
 
 
 def test_stopped_engine_is_an_outage(plan, providers):

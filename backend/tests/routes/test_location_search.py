@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
+from haulpost.services.locations.brands import count_brands
 from haulpost.services.locations.clusters import MAX_MARKER_COUNT
 from haulpost.utils.clock import get_current_time
 from tests.factories.locations import LocationFactory, LocationReportFactory
@@ -170,6 +171,7 @@ def test_invalid_query_is_refused(client, query):
 
 
 def test_brands_merge_spellings(client):
+    count_brands.cache_clear()
     for brand in ("Love's", "Love's", "Loves", "Pilot"):
         LocationFactory(brand=brand)
 

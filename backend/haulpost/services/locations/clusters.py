@@ -42,7 +42,7 @@ def _build_statement(filter_condition: str) -> str:
         SELECT count(*), (array_agg(l.id))[1] AS location_id, avg(l.lat) AS lat, avg(l.lng) AS lng,
             min(l.lat) AS south, min(l.lng) AS west, max(l.lat) AS north, max(l.lng) AS east
         FROM locations AS l
-        WHERE l.lat BETWEEN :south AND :north AND l.lng BETWEEN :west AND :east
+        WHERE point(l.lng, l.lat) <@ box(point(:west, :south), point(:east, :north))
             AND {filter_condition}
         GROUP BY floor(l.lat / :cell_height), floor(l.lng / :cell_width)
     """

@@ -3,11 +3,12 @@
 import uuid
 from typing import Any, NamedTuple
 
-from sqlalchemy import func, select
-
-from haulpost.extensions import db
-from haulpost.models.locations import Location
-from haulpost.schemas.locations import BrandPage, LocationPage, LocationSearchQuery, LocationSort
+from haulpost.schemas.locations import (
+    LocationFilters,
+    LocationPage,
+    LocationSearchQuery,
+    LocationSort,
+)
 from haulpost.services.locations import status
 from haulpost.services.locations.filters import load_filtered_rows
 from haulpost.services.pagination import NameCursor, decode_cursor, split_page
@@ -15,7 +16,6 @@ from haulpost.utils.clock import get_current_time
 from haulpost.utils.geography import METERS_PER_MILE, Position
 
 DEFAULT_RADIUS_MI = 50
-BRAND_COUNT = 24
 COUNTRY_CENTER = Position(39.83, -98.58)
 CENTER = "CAST(ST_Point(:lng, :lat, 4326) AS geography)"
 DISTANCE = f"l.point <-> {CENTER}"
@@ -97,20 +97,8 @@ def search_locations(query: LocationSearchQuery) -> LocationPage:
 
 
 def _choose_center(query: LocationSearchQuery) -> Position | None:
-    """In name order, a text search would read every location that sorts before its matches."""
+    """In name order, a filtered search would read every location that sorts before its matches."""
     if query.lat is not None and query.lng is not None:
         return Position(query.lat, query.lng)
-    return COUNTRY_CENTER if query.q.strip() else None
-
-
-def list_brands() -> BrandPage:
-    """The largest chains, each under its most common spelling."""
-    location_count = func.count().label("location_count")
-    rows = db.session.execute(
-        select(func.mode().within_group(Location.brand).label("name"), location_count)
-        .where(Location.brand_key.is_not(None), ~Location.is_hidden)
-        .group_by(Location.brand_key)
-        .order_by(location_count.desc(), Location.brand_key)
-        .limit(BRAND_COUNT)
-    )
-    return BrandPage.model_validate({"items": rows.all()})
+    filters = query.model_dump(include=set(LocationFilters.model_fields), exclude_defaults=True)
+    return COUNTRY_CENTER if filters else None

@@ -30,8 +30,8 @@ LOCATIONS_IN_BOXES = text("""
     FROM unnest(
         CAST(:souths AS float[]), CAST(:norths AS float[]),
         CAST(:wests AS float[]), CAST(:easts AS float[])
-    ) AS box (south, north, west, east)
-    JOIN locations AS l ON l.lat BETWEEN south AND north AND l.lng BETWEEN west AND east
+    ) AS bounds (south, north, west, east)
+    JOIN locations AS l ON point(l.lng, l.lat) <@ box(point(west, south), point(east, north))
     WHERE NOT l.is_hidden AND l.type <> 'legal'
 """)
 
