@@ -117,6 +117,7 @@ class VerifiedRoutingProvider:
         """An engine without tiles reports itself healthy, and finds no road anywhere."""
         probe = Position(network.probe_lat, network.probe_lng)
         request = build_route_request(BASELINE_COSTING, [probe], network.search_cutoff_m)
+        release_connection()
         if not any(self._client.locate_stops(request)):
             message = f"Valhalla has no tiles for the imported extract {network.source_name}"
             raise UnavailableError("routing_unavailable", message)
