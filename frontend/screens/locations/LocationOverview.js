@@ -11,6 +11,7 @@ import { Tag } from "../../components/Tag";
 import { usePalette } from "../../context/PaletteContext";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useDriverPlace } from "../../hooks/useDriverPlace";
+import { useOpenState } from "../../hooks/useOpenState";
 import { describeReport, locationReportWrite } from "../../queries/locations";
 import { useQueuedWrites } from "../../queries/writeQueue";
 import { formatMiles, formatNumber, joinDetails } from "../../utils/format";
@@ -22,7 +23,12 @@ const MAX_LARGE_NAME_LENGTH = 24;
 const Heading = ({ location }) => {
 	const palette = usePalette();
 	const { position } = useDriverPlace();
-	const openState = describeOpenState(location, useCurrentTime());
+	const listedState = useOpenState(location);
+	// Only the detail says until when its state holds, and `location` can be a list's row.
+	const openState = describeOpenState(
+		location.dailyHours ? location : { ...location, openState: listedState },
+		useCurrentTime(),
+	);
 	const { name, brand, reviewCount } = location;
 	return (
 		<Column gap={3}>
