@@ -81,6 +81,13 @@ module.exports = defineConfig([
 			"no-restricted-imports": [
 				"error",
 				{
+					paths: [
+						{
+							name: "date-fns",
+							message:
+								"Import date-fns/<function>. The index loads the whole library at start.",
+						},
+					],
 					patterns: [
 						{ group: NATIVE_ONLY_PACKAGES, message: "Use it through an adapter." },
 					],

@@ -4,7 +4,7 @@ import {
 	useQuery,
 	useQueryClient,
 } from "@tanstack/react-query";
-import { isFuture } from "date-fns";
+import { isFuture } from "date-fns/isFuture";
 
 import { keepOffline } from "./offlineCopies";
 import { usePagedQuery } from "./paging";

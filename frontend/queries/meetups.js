@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import { useIdempotentPost } from "./idempotentPost";
 import { invalidateKeys } from "./mutations";

@@ -1,6 +1,7 @@
 // Formats times of another time zone. The API sends them with that zone's offset, so the wall clock
 // is read from the text and the phone's own zone plays no part.
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 const parseWallClock = (timeWithOffset) =>
 	parseISO(`${timeWithOffset.slice(0, 10)}T12:00`);

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 export const LOCATION_TYPES = {
 	truck_stop: { label: "Truck stop", icon: "truck", tone: "info", fill: "blue" },

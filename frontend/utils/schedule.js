@@ -1,7 +1,7 @@
 // A schedule is what the driver enters for an itinerary:
 // { clocks, cycleHours, departAt, stopMinutes, savedAt }. `clocks` holds the minutes left on each
 // clock, a null `departAt` is "now", and `stopMinutes` is keyed by getStopKey.
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 export const CLOCKS = {
 	drivingMin: { label: "Drive", limitHours: 11 },

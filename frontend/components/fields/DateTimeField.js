@@ -1,4 +1,7 @@
-import { format, isToday, isTomorrow, set } from "date-fns";
+import { format } from "date-fns/format";
+import { isToday } from "date-fns/isToday";
+import { isTomorrow } from "date-fns/isTomorrow";
+import { set } from "date-fns/set";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 

@@ -1,10 +1,8 @@
-import {
-	differenceInCalendarDays,
-	format,
-	isThisYear,
-	isToday,
-	isYesterday,
-} from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
+import { isYesterday } from "date-fns/isYesterday";
 
 export const formatClockTime = (time) => format(new Date(time), "h:mm a");
 

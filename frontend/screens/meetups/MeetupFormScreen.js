@@ -1,4 +1,7 @@
-import { addHours, parseISO, startOfHour, subHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { parseISO } from "date-fns/parseISO";
+import { startOfHour } from "date-fns/startOfHour";
+import { subHours } from "date-fns/subHours";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 

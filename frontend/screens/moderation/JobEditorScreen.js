@@ -1,4 +1,6 @@
-import { addDays, endOfDay, startOfMinute } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { endOfDay } from "date-fns/endOfDay";
+import { startOfMinute } from "date-fns/startOfMinute";
 import { useForm } from "react-hook-form";
 
 import { DeleteButton } from "./DeleteButton";

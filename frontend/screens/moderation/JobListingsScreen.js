@@ -1,4 +1,5 @@
-import { isFuture, isPast } from "date-fns";
+import { isFuture } from "date-fns/isFuture";
+import { isPast } from "date-fns/isPast";
 import { useState } from "react";
 
 import { Button } from "../../components/Button";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import { ListRow } from "../../components/ListRow";
 import { PagedPanelList } from "../../components/PagedPanelList";

@@ -1,4 +1,7 @@
-import { addDays, addHours, startOfHour, subDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addHours } from "date-fns/addHours";
+import { startOfHour } from "date-fns/startOfHour";
+import { subDays } from "date-fns/subDays";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";

@@ -1,5 +1,5 @@
 // The driver's words for the items of an itinerary.
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import { formatCount, formatDuration, formatMileCount } from "../../utils/format";
 import { formatLocalDate, formatLocalTime } from "../../utils/localTime";
