@@ -1,6 +1,8 @@
 // Stands in for frontend/adapters/NativeDatePicker.js.
 import { usePalette } from "@haulpost/frontend/context/PaletteContext";
-import { format, isValid, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
 
 const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 

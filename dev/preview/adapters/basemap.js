@@ -41,9 +41,10 @@ const SECTION_SIZE_DEGREES = 0.0145;
 const MAX_LABEL_COUNT = 14;
 
 const { nation, states, counties } = unitedStates.objects;
-const neighbors = feature(world, world.objects.countries).features.filter(
-	({ properties }) => NEIGHBOR_NAMES.includes(properties.name),
-);
+const listNeighbors = () =>
+	feature(world, world.objects.countries).features.filter(({ properties }) =>
+		NEIGHBOR_NAMES.includes(properties.name),
+	);
 const swapAxes = (ring) => ring.map(([lng, lat]) => [lat, lng]);
 const createShape = (points) => ({ points, bounds: L.latLngBounds(points) });
 const listBorders = (object) =>
@@ -51,7 +52,7 @@ const listBorders = (object) =>
 		(line) => createShape(swapAxes(line)),
 	);
 const createGeography = () => ({
-	land: [...feature(unitedStates, nation).features, ...neighbors]
+	land: [...feature(unitedStates, nation).features, ...listNeighbors()]
 		.flatMap(({ geometry }) =>
 			geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates,
 		)
