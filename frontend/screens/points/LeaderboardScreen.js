@@ -22,6 +22,10 @@ import { STATE_NAMES } from "../../utils/states";
 const PODIUM_SIZE = 3;
 
 const describeTimeLeft = (resetsAt) => {
+	// An offline copy can outlive its week.
+	if (new Date(resetsAt) <= new Date()) {
+		return "this week has ended";
+	}
 	const hours = differenceInHours(new Date(resetsAt), new Date());
 	if (hours < 1) {
 		return "under 1 h left";
