@@ -17,12 +17,24 @@ from haulpost.utils.text import normalize_search_text
 
 MAX_TERM_LENGTH = 12
 MAX_CANDIDATE_COUNT = 200
+RECENT_LISTING_COUNT = 600
 
 IS_CANDIDATE: ColumnElement[bool] = Job.id == any_(bindparam("candidate_ids", type_=ARRAY(Uuid)))
 # COALESCE hides the GIN index and its estimate from the planner, which then reads newest first.
 HAS_TERMS: ColumnElement[bool] = func.coalesce(
     Job.search_terms.bool_op("@>")(bindparam("search_terms")), false()
 )
+# A common word fills a page from the next listings alone, which is cheaper than the GIN index.
+RECENT_WINDOW_START = (
+    select(Job.posted_at)
+    .where(Job.posted_at <= bindparam("last_time"))
+    .order_by(Job.posted_at.desc())
+    .offset(RECENT_LISTING_COUNT)
+    .limit(1)
+    .correlate(None)
+    .scalar_subquery()
+)
+IS_RECENT_MATCH = HAS_TERMS & (Job.posted_at >= RECENT_WINDOW_START)
 # Materialized, so that the limit below cannot make a sequential scan look cheap.
 INDEXED_MATCHES = (
     select(Job.id)

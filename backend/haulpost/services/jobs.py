@@ -51,15 +51,21 @@ def expand_endorsements(endorsements: Iterable[str]) -> set[str]:
 
 def list_matching_jobs(user: User, query: JobQuery) -> JobPage:
     parameters = _build_match_parameters(user, query)
-    search_condition = None
-    if terms := job_search.split_search_text(query.q):
-        ids = job_search.find_candidate_ids(
+
+    def load_page(search_condition: ColumnElement[bool] | None) -> dict[str, Any]:
+        matches = _build_match_query(bool(parameters["job_type"]), search_condition)
+        return matches.load_page(query, **parameters)
+
+    terms = parameters["search_terms"] = job_search.split_search_text(query.q)
+    page = load_page(job_search.IS_RECENT_MATCH if terms else None)
+    if terms and page["next_cursor"] is None:
+        ids = parameters["candidate_ids"] = job_search.find_candidate_ids(
             terms, parameters["job_type"], user.experience_years, parameters["endorsements"]
         )
-        parameters.update(search_terms=terms, candidate_ids=ids)
-        search_condition = job_search.HAS_TERMS if ids is None else job_search.IS_CANDIDATE
-    matches = _build_match_query(bool(parameters["job_type"]), search_condition)
-    page = matches.load_page(query, **parameters)
+        if ids is None:
+            page = load_page(job_search.HAS_TERMS)
+        elif ids:
+            page = load_page(job_search.IS_CANDIDATE)
     items = [{**row, "missing_endorsements": []} for row in page["items"]]
     return JobPage.model_validate({**page, "items": items})
 

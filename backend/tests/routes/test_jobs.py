@@ -93,6 +93,21 @@ def test_search_with_many_or_few_matches_applies_the_requirements(
     assert list_titles(client, q="tank") == ["Fuel tanker"]
 
 
+def test_search_pages_through_recent_and_older_listings(client, monkeypatch):
+    monkeypatch.setattr(job_search, "RECENT_LISTING_COUNT", 3)
+    titles = ["Van 1", "Van 2", "Flatbed", "Flatbed", "Flatbed", "Flatbed", "Van 3"]
+    for age_days, title in enumerate(titles):
+        JobFactory(title=title, posted_at=get_current_time() - timedelta(days=age_days))
+    found_titles, cursor = [], None
+
+    for _ in range(3):
+        page = client.get("/jobs", query_string={"q": "van", "limit": 1, "cursor": cursor}).json
+        found_titles += [job["title"] for job in page["items"]]
+        cursor = page["nextCursor"]
+
+    assert (found_titles, cursor) == (["Van 1", "Van 2", "Van 3"], None)
+
+
 def test_search_treats_wildcards_as_text(client):
     JobFactory(title="Reefer")
 
