@@ -127,6 +127,23 @@ test("a misspelled search finds a stop, which joins the trip", async ({ openApp 
 	).toBeVisible();
 });
 
+test("a fuel list gives the direction and says that a price is missing", async ({
+	openApp,
+}) => {
+	await createRemoteLocation("Muskeg Fuel", -162);
+	const device = { position: { lat: 64.9, lng: -162 } };
+
+	const page = await openApp({
+		driver: await createDriver(),
+		path: "/directory?preset=fuel",
+		device,
+	});
+
+	await expect(
+		findControl(page, "button", /^Muskeg Fuel.* mi N · .*No price reported/),
+	).toBeVisible();
+});
+
 test("a moved map offers to search its area", async ({ openApp }) => {
 	const page = await openApp({ driver: await createDriver(), path: "/directory" });
 	await findText(page, /\d+\+ places/).waitFor();

@@ -146,5 +146,5 @@ const styles = StyleSheet.create({
 	floating: { position: "absolute", alignSelf: "center" },
 	header: { pointerEvents: "box-none" },
 	banner: { borderRadius: RADII.field },
-	content: { paddingHorizontal: GUTTER, gap: GAP },
+	content: { paddingHorizontal: GUTTER, paddingTop: 2, gap: GAP },
 });

@@ -40,7 +40,7 @@ export const createLocationMarker = (
 		id: location.id,
 		position: location,
 		label: pin ? `${location.name}, ${pin.text}` : location.name,
-		zIndex: pin ? 1 : 0,
+		zIndex: pin ? 1 + Number(isCheapest) : 0,
 		element: <MapPin {...(pin ?? { icon, fill })} />,
 		onPress: () => onPress(location),
 	};

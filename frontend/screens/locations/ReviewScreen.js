@@ -59,7 +59,7 @@ const ReviewForm = ({ navigation, location, savedReview }) => {
 			deleteReview.mutate(savedReview, {
 				onError: showError,
 				onSuccess: () => {
-					showMessage("Review deleted.");
+					showMessage("Review deleted");
 					leaveForm();
 				},
 			});

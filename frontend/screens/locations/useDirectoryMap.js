@@ -88,13 +88,13 @@ export const useDirectoryMap = ({
 		...results.slice(0, 1),
 		...locations.filter(({ id }) => id !== results[0]?.id),
 	];
-	const cheapest = findCheapest(pinnedLocations, now);
+	const cheapest = findCheapest(results, now);
 	const services = search.service ? [search.service] : ["fuel", "parking", "scales"];
 	const markers = [
 		...pinnedLocations.map((location) =>
 			createLocationMarker(location, {
 				services,
-				isCheapest: location === cheapest,
+				isCheapest: location.id === cheapest?.id,
 				now,
 				onPress: onOpen,
 			}),

@@ -2,11 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../components/IconButton";
 import { LocalPhoto } from "../../components/RemotePhoto";
-import { Row } from "../../components/Stacks";
 import { GAP, RADII } from "../../theme/metrics";
 
 export const DraftPhotos = ({ photos, onRemove }) => (
-	<Row isWrapping gap={0} style={styles.list}>
+	<View style={styles.list}>
 		{photos.map((photo, index) => (
 			<View key={photo.name} style={styles.item}>
 				<LocalPhoto photo={photo} style={styles.photo} />
@@ -19,11 +18,16 @@ export const DraftPhotos = ({ photos, onRemove }) => (
 				/>
 			</View>
 		))}
-	</Row>
+	</View>
 );
 
 const styles = StyleSheet.create({
-	list: { justifyContent: "space-between", rowGap: GAP },
+	list: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		rowGap: GAP,
+	},
 	item: { width: "48.5%", aspectRatio: 3 / 2 },
 	photo: { flex: 1, borderRadius: RADII.field },
 	remove: {
