@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LoadingPlaceholder } from "./LoadingPlaceholder";
 import { Notice } from "./Notice";
 import { QueryState } from "./QueryState";
+import { RecyclingList } from "./RecyclingList";
 import { Column } from "./Stacks";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { GAP, GUTTER } from "../theme/metrics";
@@ -44,7 +44,7 @@ export const PagedList = ({
 }) => {
 	const paddingBottom = useSafeAreaInsets().bottom + GUTTER + bottomClearance;
 	return (
-		<FlashList
+		<RecyclingList
 			data={query.error?.status === 404 ? NO_ITEMS : (query.data ?? NO_ITEMS)}
 			keyExtractor={getItemId}
 			ItemSeparatorComponent={Gap}
