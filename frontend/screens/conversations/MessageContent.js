@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
 	ownTail: { borderBottomRightRadius: 6 },
 	otherTail: { borderBottomLeftRadius: 6 },
 	text: { paddingHorizontal: 14, paddingVertical: 9 },
-	card: { width: CARD_WIDTH, padding: CARD_PADDING },
+	card: { width: CARD_WIDTH, maxWidth: "100%", padding: CARD_PADDING },
 	photo: { aspectRatio: 1.5, borderRadius: RADII.panel - CARD_PADDING },
 	map: { borderRadius: RADII.panel - CARD_PADDING },
 	caption: { paddingHorizontal: 9, paddingVertical: 8 },
