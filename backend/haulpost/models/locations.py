@@ -102,7 +102,12 @@ class Location(Base):
             postgresql_using="gist",
             postgresql_ops={"search_keys": "tsvector_ops (siglen = 512)"},
         ),
-        Index("ix_locations_box", text("point(lng, lat)"), postgresql_using="gist"),
+        Index(
+            "ix_locations_box",
+            text("point(lng, lat)"),
+            postgresql_using="gist",
+            postgresql_include=["id", "type", "lat", "lng", "is_hidden"],
+        ),
         Index(None, "name", "id"),
         Index("ix_locations_hidden", "name", "id", postgresql_where=text("is_hidden")),
     )

@@ -17,16 +17,24 @@ ENTRY_COUNT = 50
 
 def _select_top_scores() -> Select[Any, Any]:
     """A driver whom the viewer may not see keeps the rank, without a name."""
-    is_visible = and_(
-        User.id == WeeklyScore.user_id, build_visibility_condition(bindparam("user_id"))
-    )
-    return (
-        select(WeeklyScore.points, bundle_driver_columns("user"))
-        .select_from(WeeklyScore)
-        .outerjoin(User, is_visible)
+
+    def list_order(score: Any) -> list[Any]:
+        return [score.points.desc(), score.reached_at, score.id]
+
+    # Cut to the top first, so that only those drivers are read.
+    top_scores = (
+        select(WeeklyScore)
         .where(WeeklyScore.week_key == bindparam("week_key"))
-        .order_by(WeeklyScore.points.desc(), WeeklyScore.reached_at, WeeklyScore.id)
-        .limit(ENTRY_COUNT)
+        .order_by(*list_order(WeeklyScore))
+        .limit(literal(ENTRY_COUNT, literal_execute=True))
+    )
+    score = aliased(WeeklyScore, top_scores.subquery())
+    is_visible = and_(User.id == score.user_id, build_visibility_condition(bindparam("user_id")))
+    return (
+        select(score.points, bundle_driver_columns("user"))
+        .select_from(score)
+        .outerjoin(User, is_visible)
+        .order_by(*list_order(score))
     )
 
 

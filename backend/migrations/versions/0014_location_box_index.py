@@ -9,7 +9,11 @@ down_revision = "0013"
 
 def upgrade() -> None:
     op.create_index(
-        "ix_locations_box", "locations", [sa.text("point(lng, lat)")], postgresql_using="gist"
+        "ix_locations_box",
+        "locations",
+        [sa.text("point(lng, lat)")],
+        postgresql_using="gist",
+        postgresql_include=["id", "type", "lat", "lng", "is_hidden"],
     )
     op.drop_index("ix_locations_lat_lng")
 
