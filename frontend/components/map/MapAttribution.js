@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
 	attribution: { pointerEvents: "box-none" },
 	logo: { width: 80, height: 20 },
 	links: { flexShrink: 1, marginLeft: "auto", borderRadius: 6, opacity: 0.9 },
-	text: { fontSize: 12, lineHeight: 16, paddingHorizontal: 3 },
+	// Below the theme's smallest size, at which the links would cover the map of a chat card.
+	text: { fontSize: 10, lineHeight: 16, paddingHorizontal: 3 },
 });
